@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, shared, space } from '../../theme.js';
+import AppText from './AppText.js';
+import Chip from './Chip.js';
+import Icon from './Icon.js';
+import Touchable from './Touchable.js';
+
+/** A navy block with a title and figures in chips. `onPress` opens it; children stand below. */
+export default function MenuBlock({ title, subtitle, icon, chips = [], onPress, children, testID }) {
+  const Head = onPress ? Touchable : View;
+  return (
+    <View style={styles.block} testID={testID}>
+      <Head style={styles.head} onPress={onPress}>
+        {icon && <Icon name={icon} color={colors.white} />}
+        <View style={styles.words}>
+          <View style={shared.shrink}>
+            <AppText size="title" face="bold" color={colors.white}>
+              {title}
+            </AppText>
+            {Boolean(subtitle) && (
+              <AppText size="small" color={colors.tile}>
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          <View style={[shared.wrap, shared.shrink]}>
+            {chips.map((label) => (
+              <Chip key={label} label={label} />
+            ))}
+          </View>
+        </View>
+        {onPress && <Icon name="chevron-forward" color={colors.white} />}
+      </Head>
+      {children && <View style={styles.body}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { ...shared.shadow, backgroundColor: colors.menu, borderRadius: radius.block },
+  head: { ...shared.row, padding: space.inset },
+  words: { ...shared.wrap, flex: 1, justifyContent: 'space-between' },
+  body: { padding: space.inset, paddingTop: 0, gap: space.gap },
+});

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { colors, radius, space } from '../../theme.js';
+import Icon from './Icon.js';
+
+const REVEALED_WIDTH = 120;
+
+const renderBin = () => (
+  <View style={styles.bin}>
+    <Icon name="trash" color={colors.white} />
+  </View>
+);
+
+/** A row that a swipe to the left removes. The row must also offer a button that does the same. */
+export default function SwipeToDelete({ onDelete, children }) {
+  return (
+    <ReanimatedSwipeable
+      renderRightActions={renderBin}
+      rightThreshold={REVEALED_WIDTH * 0.75}
+      onSwipeableOpen={onDelete}
+      containerStyle={styles.row}
+    >
+      {children}
+    </ReanimatedSwipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderRadius: radius.block },
+  bin: {
+    width: REVEALED_WIDTH,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    padding: space.wide,
+    borderRadius: radius.block,
+    backgroundColor: colors.danger,
+  },
+});

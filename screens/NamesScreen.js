@@ -1,0 +1,3 @@
+export default function NamesScreen() {
+  return null;
+}

@@ -1,0 +1,72 @@
+import { useCallback, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Field from '../components/common/Field.js';
+import Pending from '../components/common/Pending.js';
+import RecentSearches from '../components/search/RecentSearches.js';
+import SearchResults from '../components/search/SearchResults.js';
+import { useInstalledIds } from '../state/downloads.js';
+import { rememberSearch } from '../state/history.js';
+import { services } from '../state/services.js';
+import { useDebounced } from '../state/useDebounced.js';
+import { useLoaded } from '../state/useLoaded.js';
+import { useOpenEntry } from '../state/useOpenEntry.js';
+import { strings } from '../strings/index.js';
+import { page, shared, space } from '../theme.js';
+
+const DEBOUNCE_MS = 150;
+
+export default function SearchScreen({ navigation }) {
+  const [text, setText] = useState('');
+  const query = useDebounced(text.trim(), DEBOUNCE_MS);
+  const find = useCallback(
+    async () => (query ? { query, ...(await services.search.find(query)) } : undefined),
+    [query],
+  );
+  const { data: answer, error, retry } = useLoaded(find, useInstalledIds());
+  const answered = answer?.query;
+  const openEntry = useOpenEntry();
+
+  useEffect(() => {
+    // A failure here shows at the first search, which prepares again.
+    services.search.prepare().catch(() => {});
+  }, []);
+
+  const open = useCallback(
+    (headwordId) => {
+      openEntry(headwordId);
+      rememberSearch(answered);
+    },
+    [openEntry, answered],
+  );
+  const analyze = useCallback(() => {
+    navigation.navigate('Analyzer', { text: answered });
+    rememberSearch(answered);
+  }, [navigation, answered]);
+  const showVolumes = useCallback(() => navigation.navigate('Volumes'), [navigation]);
+
+  function renderBody() {
+    if (text.trim() === '') return <RecentSearches onChoose={setText} />;
+    if (error) return <Pending error={error} retry={retry} />;
+    if (!answer) return null;
+    return <SearchResults answer={answer} onOpen={open} onAnalyze={analyze} onShowVolumes={showVolumes} />;
+  }
+
+  return (
+    <View style={shared.fill}>
+      <View style={styles.field}>
+        <Field
+          icon="search"
+          label={strings.search.field}
+          placeholder={strings.search.placeholder}
+          enterKeyHint="search"
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={() => rememberSearch(text)}
+        />
+      </View>
+      {renderBody()}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { ...page, paddingBottom: space.tight } });

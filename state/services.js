@@ -1,0 +1,2 @@
+/** The app's services. Launch fills this in before any screen shows. */
+export const services = {};

@@ -1,0 +1,24 @@
+import { useCallback, useEffect, useState } from 'react';
+
+/**
+ * Runs `load` (from useCallback) whenever it or `revision` changes. The last answer stays until
+ * the next arrives, and a slow answer never replaces a newer one.
+ */
+export function useLoaded(load, revision) {
+  const [attempt, setAttempt] = useState(0);
+  const [answer, setAnswer] = useState({ data: undefined, error: null, load: null });
+
+  useEffect(() => {
+    let isCurrent = true;
+    (async () => load())().then(
+      (data) => isCurrent && setAnswer({ data, error: null, load }),
+      (error) => isCurrent && setAnswer({ data: undefined, error, load }),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [load, revision, attempt]);
+
+  const retry = useCallback(() => setAttempt((count) => count + 1), []);
+  return { data: answer.data, error: answer.error, isLoading: answer.load !== load, retry };
+}
