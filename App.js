@@ -53,7 +53,13 @@ const SCREENS = {
 const WITH_SCRIPT_TOGGLE = ['Search', 'Analyzer', 'Basics', 'Scheme', 'Favourites'];
 
 /** Each tab's first screen, with its icon. */
-const TABS = { Search: 'search', Library: 'book', Analyzer: 'git-branch', Basics: 'grid', More: 'menu' };
+const TABS = {
+  Search: 'search',
+  Library: 'book',
+  Analyzer: 'git-branch',
+  Basics: 'grid',
+  More: 'menu',
+};
 
 const Tabs = createBottomTabNavigator();
 const Stack = createStackNavigator();
@@ -82,7 +88,11 @@ function TabStack({ firstScreen }) {
     ...(isStill && { animation: 'none' }),
   });
   return (
-    <Stack.Navigator initialRouteName={firstScreen} screenOptions={screenOptions} screenLayout={guarded}>
+    <Stack.Navigator
+      initialRouteName={firstScreen}
+      screenOptions={screenOptions}
+      screenLayout={guarded}
+    >
       {Object.entries(SCREENS).map(([name, screen]) => (
         <Stack.Screen key={name} name={name} component={screen} />
       ))}
@@ -95,7 +105,11 @@ function Navigation() {
     <NavigationContainer theme={navigationTheme} documentTitle={documentTitle}>
       <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
         {Object.entries(TABS).map(([name, icon]) => (
-          <Tabs.Screen key={name} name={`${name}Tab`} options={{ title: strings.common.titles[name], icon }}>
+          <Tabs.Screen
+            key={name}
+            name={`${name}Tab`}
+            options={{ title: strings.common.titles[name], icon }}
+          >
             {() => <TabStack firstScreen={name} />}
           </Tabs.Screen>
         ))}

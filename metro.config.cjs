@@ -12,8 +12,11 @@ config.resolver.assetExts.push('wasm');
 
 // Metro would otherwise crawl and watch a gigabyte of sources.
 const escaped = (text) => text.replace(/[^\w/]/g, '\\$&');
-const ownFolder = (name) =>
-  new RegExp(`^${escaped(path.join(__dirname, name) + path.sep)}`);
-config.resolver.blockList = [config.resolver.blockList, ownFolder('.cache'), ownFolder('dist')].flat();
+const ownFolder = (name) => new RegExp(`^${escaped(path.join(__dirname, name) + path.sep)}`);
+config.resolver.blockList = [
+  config.resolver.blockList,
+  ownFolder('.cache'),
+  ownFolder('dist'),
+].flat();
 
 module.exports = config;

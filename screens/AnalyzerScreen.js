@@ -30,7 +30,14 @@ function Form({ initialText, onSubmit }) {
 
   return (
     <View style={styles.form}>
-      <Field multiline label={words.field} placeholder={words.placeholder} value={text} onChangeText={setText} style={styles.input} />
+      <Field
+        multiline
+        label={words.field}
+        placeholder={words.placeholder}
+        value={text}
+        onChangeText={setText}
+        style={styles.input}
+      />
       {excess > 0 && (
         <Notice role="alert" ground={colors.bad}>
           {words.tooLong(excess)}
@@ -40,7 +47,12 @@ function Form({ initialText, onSubmit }) {
         <AppText size="small" face={excess > 0 ? 'bold' : 'regular'}>
           {`${text.length} / ${MAX_INPUT_LENGTH}`}
         </AppText>
-        <Button label={words.analyze} disabled={excess > 0 || text.trim() === ''} onPress={submit} style={styles.button} />
+        <Button
+          label={words.analyze}
+          disabled={excess > 0 || text.trim() === ''}
+          onPress={submit}
+          style={styles.button}
+        />
       </View>
     </View>
   );
@@ -54,7 +66,8 @@ export default function AnalyzerScreen({ route }) {
   const openEntry = useOpenEntry();
 
   function renderEmpty() {
-    if (!submitted) return <Message icon="git-branch-outline" title={words.start} hint={words.startHint} />;
+    if (!submitted)
+      return <Message icon="git-branch-outline" title={words.start} hint={words.startHint} />;
     if (isLoading || error) return <Pending error={isLoading ? null : error} retry={retry} />;
     return <Message title={words.noWords} hint={words.startHint} />;
   }

@@ -72,7 +72,9 @@ export default function EntryScreen({ navigation, route }) {
   return (
     <Page>
       {head}
-      <Message title={missingIds.length > 0 ? strings.entry.unavailable : strings.entry.noArticle} />
+      <Message
+        title={missingIds.length > 0 ? strings.entry.unavailable : strings.entry.noArticle}
+      />
     </Page>
   );
 }

@@ -19,7 +19,11 @@ export default function LaunchScreen() {
         </Message>
       )}
       {stage === 'waitingForTab' && (
-        <Message icon="browsers-outline" title={common.waitingForTab} hint={common.waitingForTabHint} />
+        <Message
+          icon="browsers-outline"
+          title={common.waitingForTab}
+          hint={common.waitingForTabHint}
+        />
       )}
       {stage === 'failed' && (
         <Message

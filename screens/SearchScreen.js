@@ -48,7 +48,14 @@ export default function SearchScreen({ navigation }) {
     if (text.trim() === '') return <RecentSearches onChoose={setText} />;
     if (error) return <Pending error={error} retry={retry} />;
     if (!answer) return null;
-    return <SearchResults answer={answer} onOpen={open} onAnalyze={analyze} onShowVolumes={showVolumes} />;
+    return (
+      <SearchResults
+        answer={answer}
+        onOpen={open}
+        onAnalyze={analyze}
+        onShowVolumes={showVolumes}
+      />
+    );
   }
 
   return (

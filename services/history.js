@@ -11,7 +11,10 @@ export function createHistory({ user }) {
     async add(text) {
       const query = text.trim();
       if (!query) return;
-      await user.run('REPLACE INTO search_history VALUES (?, ?)', [query, new Date().toISOString()]);
+      await user.run('REPLACE INTO search_history VALUES (?, ?)', [
+        query,
+        new Date().toISOString(),
+      ]);
       await user.run(
         `DELETE FROM search_history
          WHERE rowid NOT IN (SELECT rowid FROM search_history ORDER BY rowid DESC LIMIT ?)`,

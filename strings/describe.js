@@ -55,5 +55,7 @@ export const featuresInFull = (features, variants = {}) =>
 /** '3 sg. present': the active voice goes without saying. */
 export function featuresInShort(features, variants = {}) {
   const isPlainActive = features.voice === 'active' && features.person && !variants.voice;
-  return featureTerms(isPlainActive ? { ...features, voice: null } : features, variants, 1).join(' ');
+  return featureTerms(isPlainActive ? { ...features, voice: null } : features, variants, 1).join(
+    ' ',
+  );
 }

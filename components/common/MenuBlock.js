@@ -6,7 +6,15 @@ import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 
 /** A navy block with a title and figures in chips. `onPress` opens it; children stand below. */
-export default function MenuBlock({ title, subtitle, icon, chips = [], onPress, children, testID }) {
+export default function MenuBlock({
+  title,
+  subtitle,
+  icon,
+  chips = [],
+  onPress,
+  children,
+  testID,
+}) {
   const Head = onPress ? Touchable : View;
   return (
     <View style={styles.block} testID={testID}>

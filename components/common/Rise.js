@@ -15,7 +15,8 @@ export default function Rise({ distance = 8, style, ...viewProps }) {
     return () => motion.stop();
   }, [arrival]);
 
-  const between = (from, to) => arrival.interpolate({ inputRange: [0, 1], outputRange: [from, to] });
+  const between = (from, to) =>
+    arrival.interpolate({ inputRange: [0, 1], outputRange: [from, to] });
   const entrance = { opacity: between(0.4, 1), transform: [{ translateY: between(distance, 0) }] };
   return <Animated.View style={[style, entrance]} {...viewProps} />;
 }

@@ -17,7 +17,13 @@ export default function Sheet({ title, onClose, actions, children }) {
         <Pressable aria-hidden tabIndex={-1} style={shared.fill} onPress={onClose} />
         <Rise distance={80} style={[styles.panel, { paddingBottom: bottom }]} testID="sheet">
           <View style={styles.head}>
-            <AppText role="heading" size="title" face="bold" color={colors.word} style={shared.fill}>
+            <AppText
+              role="heading"
+              size="title"
+              face="bold"
+              color={colors.word}
+              style={shared.fill}
+            >
               {title}
             </AppText>
             <Touchable aria-label={strings.common.close} onPress={onClose} style={styles.close}>

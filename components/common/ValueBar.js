@@ -17,7 +17,9 @@ export default function ValueBar({ value, label, style }) {
       aria-valuenow={percent}
       style={[styles.track, style]}
     >
-      {percent > 0 && <View style={[styles.fill, { width: `${percent}%`, backgroundColor: tint }]} />}
+      {percent > 0 && (
+        <View style={[styles.fill, { width: `${percent}%`, backgroundColor: tint }]} />
+      )}
     </View>
   );
 }

@@ -40,7 +40,9 @@ export default function Article({ article, head, onOpenEntry }) {
     [article.dictionary, onOpenEntry],
   );
 
-  const russian = article.russian && <RussianRendering russian={article.russian} style={styles.russian} />;
+  const russian = article.russian && (
+    <RussianRendering russian={article.russian} style={styles.russian} />
+  );
   return (
     <>
       <FlatList

@@ -18,7 +18,13 @@ export default function DictionaryTabs({ articles, missingIds, currentId, onSele
         />
       ))}
       {missingIds.map((id) => (
-        <Tile key={id} muted label={dictionaryById(id).title} detail={strings.common.download} onPress={onDownload} />
+        <Tile
+          key={id}
+          muted
+          label={dictionaryById(id).title}
+          detail={strings.common.download}
+          onPress={onDownload}
+        />
       ))}
     </View>
   );

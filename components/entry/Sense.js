@@ -20,7 +20,10 @@ const TAPPABLE = ['link', 'grammar', 'abbreviation', 'citation'];
 function Sense({ spans, homonym, opensCard, closesCard, onPressSpan }) {
   const quiet = { fontSize: textSizes.small * useFontFactor() };
   return (
-    <View testID="sense" style={[styles.sense, opensCard && styles.first, closesCard && styles.last]}>
+    <View
+      testID="sense"
+      style={[styles.sense, opensCard && styles.first, closesCard && styles.last]}
+    >
       {!opensCard && <View style={styles.rule} />}
       <AppText selectable tall={hasDevanagari(spans.map(({ text }) => text))}>
         {Boolean(homonym) && <Span {...LOOKS.strong}>{`${homonym}. `}</Span>}
@@ -32,7 +35,10 @@ function Sense({ spans, homonym, opensCard, closesCard, onPressSpan }) {
               key={index}
               {...LOOKS[span.type]}
               {...(span.type === 'citation' && { style: quiet })}
-              {...(TAPPABLE.includes(span.type) && { role: 'link', onPress: () => onPressSpan(span) })}
+              {...(TAPPABLE.includes(span.type) && {
+                role: 'link',
+                onPress: () => onPressSpan(span),
+              })}
             >
               {span.text}
             </Span>
@@ -46,8 +52,16 @@ function Sense({ spans, homonym, opensCard, closesCard, onPressSpan }) {
 export default memo(Sense);
 
 const styles = StyleSheet.create({
-  sense: { backgroundColor: colors.card, paddingHorizontal: space.inset, paddingBottom: space.small },
-  rule: { height: StyleSheet.hairlineWidth, backgroundColor: colors.track, marginBottom: space.small },
+  sense: {
+    backgroundColor: colors.card,
+    paddingHorizontal: space.inset,
+    paddingBottom: space.small,
+  },
+  rule: {
+    height: StyleSheet.hairlineWidth,
+    backgroundColor: colors.track,
+    marginBottom: space.small,
+  },
   first: {
     marginTop: space.gap,
     paddingTop: space.gap,

@@ -52,7 +52,9 @@ function Shares({ shares, currentId, onOpenEntry }) {
         <Tile
           key={index}
           role="link"
-          label={[wordLabel(word, script) || glossOf(word).text, share > 0 && percent(share)].filter(Boolean).join('  ')}
+          label={[wordLabel(word, script) || glossOf(word).text, share > 0 && percent(share)]
+            .filter(Boolean)
+            .join('  ')}
           selected={word.id === currentId}
           disabled={word.id === currentId}
           onPress={() => onOpenEntry(word.id)}

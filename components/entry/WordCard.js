@@ -32,7 +32,14 @@ export default function WordCard({ headword, onDecline }) {
       </View>
       <Gloss headword={headword} style={styles.line} />
       {onDecline && (
-        <Button role="link" tone="plain" icon="grid-outline" label={strings.entry.declension} onPress={onDecline} style={styles.link} />
+        <Button
+          role="link"
+          tone="plain"
+          icon="grid-outline"
+          label={strings.entry.declension}
+          onPress={onDecline}
+          style={styles.link}
+        />
       )}
     </Card>
   );

@@ -20,7 +20,9 @@ export default class CrashGuard extends Component {
       <Page>
         <Message icon="alert-circle-outline" title={crashed} hint={crashedHint}>
           <Button label={retry} onPress={() => this.setState({ hasCrashed: false })} />
-          {navigation.canGoBack() && <Button tone="plain" label={back} onPress={navigation.goBack} />}
+          {navigation.canGoBack() && (
+            <Button tone="plain" label={back} onPress={navigation.goBack} />
+          )}
         </Message>
       </Page>
     );

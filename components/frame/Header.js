@@ -16,10 +16,21 @@ export default function Header({ navigation, options, back }) {
       <View style={styles.content}>
         <View style={styles.pills}>
           {back && (
-            <HeaderPill icon="chevron-back" label={strings.common.back} onPress={navigation.goBack} />
+            <HeaderPill
+              icon="chevron-back"
+              label={strings.common.back}
+              onPress={navigation.goBack}
+            />
           )}
           <View style={styles.title}>
-            <AppText chrome role="heading" size="title" face="bold" color={colors.white} numberOfLines={1}>
+            <AppText
+              chrome
+              role="heading"
+              size="title"
+              face="bold"
+              color={colors.white}
+              numberOfLines={1}
+            >
               {options.title}
             </AppText>
           </View>

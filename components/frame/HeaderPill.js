@@ -5,7 +5,13 @@ import Icon from '../common/Icon.js';
 import Touchable from '../common/Touchable.js';
 
 /** An action in the header: an icon or a short text, with `label` for a screen reader. */
-export default function HeaderPill({ label, icon, iconColor = colors.white, text, ...touchableProps }) {
+export default function HeaderPill({
+  label,
+  icon,
+  iconColor = colors.white,
+  text,
+  ...touchableProps
+}) {
   return (
     <Touchable aria-label={label} style={styles.pill} {...touchableProps}>
       {icon ? (

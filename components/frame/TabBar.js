@@ -27,7 +27,13 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
               style={[styles.tab, isCurrent && styles.current]}
             >
               <Icon name={isCurrent ? icon : `${icon}-outline`} color={colors.white} />
-              <AppText chrome size="tiny" face={isCurrent ? 'bold' : 'regular'} color={colors.white} numberOfLines={1}>
+              <AppText
+                chrome
+                size="tiny"
+                face={isCurrent ? 'bold' : 'regular'}
+                color={colors.white}
+                numberOfLines={1}
+              >
                 {title}
               </AppText>
             </Touchable>

@@ -17,7 +17,11 @@ const Result = memo(function Result({ result: { headword, form }, onOpen }) {
   const script = useScript();
   const note =
     form &&
-    words.formOf(keyToScript(form.key, script), featuresInShort(form.features, form.variants), lemmaName(headword, script));
+    words.formOf(
+      keyToScript(form.key, script),
+      featuresInShort(form.features, form.variants),
+      lemmaName(headword, script),
+    );
   return <HeadwordRow headword={headword} note={note} onPress={() => onOpen(headword.id)} />;
 });
 
@@ -31,9 +35,17 @@ function SearchResults({ answer, onOpen, onAnalyze, onShowVolumes }) {
 
   const hints = (closeMatches || inUninstalled > 0 || suggestAnalyzer) && (
     <View style={styles.hints}>
-      {suggestAnalyzer && <Button icon="git-branch-outline" label={words.analyze} onPress={onAnalyze} />}
+      {suggestAnalyzer && (
+        <Button icon="git-branch-outline" label={words.analyze} onPress={onAnalyze} />
+      )}
       {inUninstalled > 0 && (
-        <Button role="link" tone="plain" icon="cloud-download-outline" label={words.notDownloaded(inUninstalled)} onPress={onShowVolumes} />
+        <Button
+          role="link"
+          tone="plain"
+          icon="cloud-download-outline"
+          label={words.notDownloaded(inUninstalled)}
+          onPress={onShowVolumes}
+        />
       )}
       {closeMatches && (
         <AppText size="small" face="bold" aria-live="polite">
@@ -53,7 +65,11 @@ function SearchResults({ answer, onOpen, onAnalyze, onShowVolumes }) {
       keyExtractor={(_, index) => String(index)}
       renderItem={({ item }) => <Result result={item} onOpen={onOpen} />}
       ListHeaderComponent={hints || null}
-      ListEmptyComponent={hints ? null : <Message icon="help-circle-outline" title={words.nothing} hint={words.nothingHint} />}
+      ListEmptyComponent={
+        hints ? null : (
+          <Message icon="help-circle-outline" title={words.nothing} hint={words.nothingHint} />
+        )
+      }
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       initialNumToRender={7}
       maxToRenderPerBatch={4}

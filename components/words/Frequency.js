@@ -12,7 +12,11 @@ export default function Frequency({ score }) {
   const { frequency, notAttested } = strings.grammar;
   return (
     <View style={styles.frequency}>
-      <ValueBar value={score / 100} label={score ? frequency(score) : notAttested} style={styles.bar} />
+      <ValueBar
+        value={score / 100}
+        label={score ? frequency(score) : notAttested}
+        style={styles.bar}
+      />
       <AppText aria-hidden size="small" color={colors.quiet} style={shared.shrink}>
         {score ? numberInScript(score, script) : notAttested}
       </AppText>

@@ -22,7 +22,9 @@ export default function HeadwordRow({ headword, note, ...cardProps }) {
       <View style={styles.line}>
         <AppText size="title" tall style={shared.shrink}>
           <Lemma word={headword} />
-          <Span color={colors.accentSmall}>{`  ${keyToScript(headword.key, otherScript(script))}`}</Span>
+          <Span
+            color={colors.accentSmall}
+          >{`  ${keyToScript(headword.key, otherScript(script))}`}</Span>
         </AppText>
         <Frequency score={headword.frequency} />
       </View>

@@ -17,7 +17,12 @@ const PATIENCE_MS = 60_000;
  * stored stays in between. `intercept(request, response)` returns true to answer in the server's place.
  * Requests beyond the app's own server are blocked, and listed in `foreignRequests`.
  */
-export async function createDevice({ locale = 'en-US', viewport = PHONE, intercept, ...options } = {}) {
+export async function createDevice({
+  locale = 'en-US',
+  viewport = PHONE,
+  intercept,
+  ...options
+} = {}) {
   const server = createServer((request, response) => {
     if (!intercept?.(request, response)) serveStatic(request, response, { public: WEB_EXPORT_DIR });
   });

@@ -5,6 +5,7 @@
 //   run         does the work (see runStage.js for its argument) and returns the stage's result
 //   runStarter  stands in for `run` when there are no sources; without it, a stage that has
 //               sources is passed over and its result is null
+//   starterFiles  like `files`, for what only `runStarter` reads
 import { hash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
@@ -47,7 +48,9 @@ export async function planStages({ starter }) {
     if (stages.has(name)) return stages.get(name);
     if (!files.has(name)) throw new Error(`There is no stage called ${name}.`);
     const file = files.get(name);
-    const { sources = [], needs = [], files: contentFiles = [] } = await importFile(file);
+    const stage = await importFile(file);
+    const { sources = [], needs = [] } = stage;
+    const contentFiles = [stage.files, starter && stage.starterFiles].flat().filter(Boolean);
     const needed = {};
     for (const need of needs) needed[need] = (await plan(need)).folder;
     const inputs = [
