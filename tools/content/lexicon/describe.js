@@ -1,0 +1,50 @@
+// Turns a word into a headword, with what its records say of its make-up.
+import { BASE_DICTIONARY } from '../../../services/dictionaries.js';
+import { printedParts } from '../monierWilliams/paragraph.js';
+import { describeVerb } from '../monierWilliams/verbs.js';
+import { headwordId, shownGender } from './identity.js';
+
+/** A word's senses in runs, one for each record, the substantial ones first. */
+export function sectionsOf({ senses }) {
+  const weightOf = (run) => run.reduce((sum, { weight }) => sum + weight, 0);
+  return [...Map.groupBy(senses, ({ record }) => record).values()].sort(
+    (first, second) => weightOf(second) - weightOf(first),
+  );
+}
+
+export function verbOf(word, records) {
+  const openings = sectionsOf(word).map(([{ record }]) => records[record]);
+  const texts = openings.map(({ paragraphs }) => paragraphs[0]);
+  return describeVerb(openings[0].printed, texts);
+}
+
+function feminineOf(key, ending) {
+  if (ending === 'ikA') return key.replace(/[ai]ka$/, 'ikA');
+  return key.endsWith('a') && ending === 'I' ? `${key.slice(0, -1)}I` : key;
+}
+
+export function toHeadword(word, records) {
+  const { key, pos, genders, isRoot, verb, usualGender } = word;
+  const record = records[sectionsOf(word)[0][0].record];
+  const ordered = usualGender ? [...new Set([usualGender, ...genders])] : genders;
+  const members = pos === 'verb' ? [] : printedParts(record.printed);
+  // A nested feminine shares all members but the last with its parent.
+  if (members.length > 1 && record.key !== key) {
+    const front = record.key.length - members.at(-1).length;
+    members[members.length - 1] = key.slice(front);
+  }
+  const feminine =
+    pos === 'adj' && record.key === key ? feminineOf(key, record.feminineEnding) : key;
+  return {
+    id: headwordId(word),
+    key,
+    pos,
+    gender: shownGender({ pos, genders: ordered }),
+    genders: ordered,
+    isRoot,
+    dictionaries: BASE_DICTIONARY.bit,
+    ...(members.length > 1 && members.at(-1) && { members }),
+    ...(feminine !== key && { feminine }),
+    ...(verb && { verb }),
+  };
+}

@@ -1,0 +1,53 @@
+// The corpus's lemmas, each with the part of speech and the genders that its words mostly have.
+
+const PART_OF_SPEECH = { NOUN: 'noun', ADJ: 'adj', VERB: 'verb', PRON: 'pronoun', NUM: 'numeral' };
+// The corpus has these two characters for ḷ and ṝ in a few lemmas.
+const repaired = (key) => key.replace('\uffb1', 'x').replace('\uffde', 'F');
+const GENDER = { Masc: 'm', Fem: 'f', Neut: 'n' };
+
+export const genderOfType = ({ features }) => GENDER[features.match(/Gender=(\w+)/)?.[1]];
+
+export const addCount = (counts, name, count) => counts.set(name, (counts.get(name) ?? 0) + count);
+
+export const commonestFirst = (counts) => [...counts].sort((a, b) => b[1] - a[1]);
+
+// At the end of a compound a noun takes the gender of what the compound describes.
+function countsOutsideCompounds({ types, words }) {
+  const isMember = types.map(({ features }) => features.includes('Case=Cpd'));
+  const counts = new Int32Array(types.length);
+  for (let index = 0; index < words.length; index++) {
+    if (index === 0 || !isMember[words[index - 1]]) counts[words[index]]++;
+  }
+  return counts;
+}
+
+/** A function from a key to the gender of its commonest noun lemma, if it is used enough to tell. */
+export function createGenderLookup(lemmas) {
+  const nouns = lemmas
+    .filter(({ pos, count, genders }) => pos === 'noun' && count >= 5 && genders.size > 0)
+    .sort((first, second) => first.count - second.count);
+  const genders = new Map(nouns.map(({ key, genders }) => [key, commonestFirst(genders)[0][0]]));
+  return (key) => genders.get(key);
+}
+
+/** As { id, key, pos, count, genders (Map of gender to count), types (indexes) }. */
+export function corpusLemmas(corpus) {
+  const { types } = corpus;
+  const freeCounts = countsOutsideCompounds(corpus);
+  const indexesOf = Map.groupBy(types.keys(), (index) => types[index].lemmaId);
+  return Array.from(indexesOf, ([id, indexes]) => {
+    const [tags, free, all] = [new Map(), new Map(), new Map()];
+    let count = 0;
+    for (const index of indexes) {
+      const type = types[index];
+      const gender = genderOfType(type);
+      count += type.count;
+      addCount(tags, PART_OF_SPEECH[type.upos] ?? 'indecl', type.count);
+      if (gender) addCount(all, gender, type.count);
+      if (gender && freeCounts[index] > 0) addCount(free, gender, freeCounts[index]);
+    }
+    const [[pos]] = commonestFirst(tags);
+    const genders = free.size > 0 ? free : all;
+    return { id, key: repaired(types[indexes[0]].lemma), pos, count, genders, types: indexes };
+  });
+}

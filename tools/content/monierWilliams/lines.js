@@ -1,0 +1,96 @@
+// Puts a paragraph's punctuation right, and breaks a long one into lines.
+import { CITATION } from './paragraph.js';
+
+const LONG_PARAGRAPH = 260;
+const LONG_LINE = 420;
+// The edition writes some accents as a digit after the letter: DivyA7v. is Divyâv.
+const ACCENT_CODES = {
+  1: '\u0304',
+  2: '\u0323',
+  3: '\u0307',
+  4: '\u0301',
+  7: '\u0302',
+  9: '\u0302',
+  0: '\u0308',
+};
+const CODED_LETTER = /(?<=\p{L})([A-Za-z])(\d)(?=[a-z])|\b([A-Za-z])(\d)(?=[a-z]{2})/gu;
+const SPEAKS_OF_GREEK = /Gk\.|(?:cf\.|=) \d{1,2} ?[;,)]|\d [A-Z][a-z]+(?:ae|is|i)\b/;
+const GREEK_NUMBER = new RegExp(
+  String.raw`${CITATION.source}|⟦[^⟧]*⟧|\b(?:cl|p|pp|cols?)\. ?\d+|(?<![\d:-])\b(?<number>\d{1,2})\b(?!\. ?(?:⟦|√|sg|du|pl|and)|[-/])`,
+  'gu',
+);
+
+// Greek words became their numbers within the paragraph: 1, 2, 3.
+function markGreek(text) {
+  const start = text.search(SPEAKS_OF_GREEK);
+  if (start < 0) return text;
+  let last = 0;
+  const marked = text.slice(start).replace(GREEK_NUMBER, (whole, ...rest) => {
+    const number = Number(rest.at(-1).number);
+    const isNext = number === last + 1 || (last === 0 && number <= 9);
+    if (!isNext) return whole;
+    last = number;
+    return '[Greek]';
+  });
+  return (
+    text.slice(0, start) +
+    marked.replace(/\[Greek\](?: ?, \[Greek\])+/g, '[Greek]').replace(/Gk\.\[/g, 'Gk. [')
+  );
+}
+
+const decodeLetter = (whole, inner, innerCode, first, firstCode) => {
+  const accent = ACCENT_CODES[innerCode ?? firstCode] ?? '';
+  return ((inner?.toLowerCase() ?? first) + accent).normalize('NFC');
+};
+
+export const cleanParagraph = (text) =>
+  markGreek(text.replace(CODED_LETTER, decodeLetter))
+    .replace(/\^([aiu])/g, (_, vowel) => `${vowel}\u0300`.normalize('NFC'))
+    .replace(/[\^@`]/g, '')
+    .replace(/(?<=(?:Pers\.|Arab\.|Arabic|Hind\.|=) ?)\$/g, '[Arabic script]')
+    .replace(/\$/g, '[sign]')
+    .replace(/:\d⟧/g, '⟧')
+    .replace(/⟧ :(\d)/g, '⟧ $1.')
+    .replace(/\bPreverb\. /g, '')
+    .replace(/\b([mfn]) \( (⟦[^⟧]*⟧) \) \./g, '$1. $2')
+    .replace(/\( ?\(((?:[^()]|\((?:[^()]|\([^()]*\))*\))*)\) ?\)/g, '[$1]')
+    .replace(/" ?([^"]*?) ?"/g, '“$1”')
+    .replace(/([,;:])(?: ?,)+/g, '$1')
+    .replace(/, ?([;:)\]])/g, '$1')
+    .replace(/([([]) ?[,;]/g, '$1')
+    .replace(/(?<!\.)\.((?: ?[)\]])?) \.(?!\.)/g, '.$1')
+    .replace(/ ([?!])/g, '$1')
+    .replace(/ ?\( ?\)/g, '');
+
+// Cuts at semicolons and colons no deeper than `deepest`, but not inside a citation or Sanskrit.
+function cutAt(text, deepest, shortest) {
+  const lines = [];
+  let [depth, start] = [0, 0];
+  const marks = new RegExp(`${CITATION.source}|⟦[^⟧]*⟧|“[^”]*”|[()[\\];:]`, 'gu');
+  for (const { 0: mark, index } of text.matchAll(marks)) {
+    if (mark === '(' || mark === '[') depth++;
+    else if (mark === ')' || mark === ']') depth = Math.max(0, depth - 1);
+    else if ((mark === ';' || mark === ':') && depth <= deepest && index - start >= shortest) {
+      lines.push(text.slice(start, depth > 0 ? index + 1 : index));
+      start = index + 1;
+    }
+  }
+  return [...lines, text.slice(start)];
+}
+
+// A verb's first meaning follows its forms with no stop between them.
+function cutBeforeMeaning(line) {
+  const start =
+    line.length > LONG_PARAGRAPH / 2 ? line.search(/(?<=[)\]⟧.] ?,? )to (?![^(]*\))/) : -1;
+  return start > 60 ? [line.slice(0, start), line.slice(start)] : [line];
+}
+
+/** A verb's senses each get a line; so do the clauses of any long paragraph. */
+export function linesOf(text, isVerb) {
+  let lines = [text];
+  if (isVerb) lines = cutAt(text, 0, 12).flatMap(cutBeforeMeaning);
+  else if (text.length > LONG_PARAGRAPH) lines = cutAt(text, 0, 70);
+  return lines
+    .flatMap((line) => (line.length > LONG_LINE ? cutAt(line, 1, 160) : line))
+    .map((line) => line.replace(/^[ ,;:.]+|[ ,:]+$/g, ''));
+}

@@ -1,0 +1,35 @@
+// Finds the headword that a cross-reference means, though the book abbreviates it.
+import { printedParts, printedToKey } from './paragraph.js';
+
+const POINTER = /(?:\b[Ss]ee|=|\bfor|\bof)(?: under| also)?(?: ?(?:√|\d\.?))* ?⟦([^⟧]*)⟧/;
+
+// '°man' under dharma is dharman: the ending replaces the key from one of its sounds on.
+function* withEnding(key, ending) {
+  for (let cut = key.length - 1; cut > 0; cut--) {
+    if (key[cut] === ending[0]) yield key.slice(0, cut) + ending;
+  }
+}
+
+function* readings(reference, record) {
+  const key = printedToKey(reference.replaceAll('°', ''));
+  if (reference.endsWith('°') || !key) return;
+  if (reference.startsWith('°')) yield* withEnding(record.key, key);
+  else if (reference.startsWith('-')) {
+    const members = printedParts(record.printed);
+    for (let kept = members.length - 1; kept > 0; kept--)
+      yield members.slice(0, kept).join('') + key;
+    yield record.key + key;
+  } else if (reference.endsWith('-')) yield key + (printedParts(record.printed).at(-1) ?? '');
+  else yield key;
+}
+
+/** The key that Sanskrit in a record refers to, if `isHeadword` knows it. */
+export const resolveReference = (reference, record, isHeadword) =>
+  readings(reference, record).find(isHeadword);
+
+/** The key that a paragraph such as "see X" or "w.r. for X" points to. */
+export function pointerTarget(text, record, isHeadword) {
+  const reference = text.match(POINTER)?.[1];
+  const isOther = (key) => key !== record.key && isHeadword(key);
+  return reference && resolveReference(reference, record, isOther);
+}

@@ -1,0 +1,88 @@
+// The base dictionary's headwords, joined to the corpus. docs/frequency.md gives the method.
+//
+//   headwords            { id, key, pos, gender, genders, isRoot, count, frequency, rank,
+//                        dictionaries, members?, feminine?, verb? }
+//   headwordOfType       for each corpus type, the id that it counts under (0 if none)
+//   lemmaHeadwordOfType  the same for its lemma: the verb, for a participle
+//   sections             for each headword, its article: [record, ...paragraphs] for each record,
+//                        where ~paragraph marks one whose printed label is to be dropped
+import { phrasesIn, readLabelCorrections, readLemmaExceptions } from '../lexicon/corrections.js';
+import { sectionsOf, toHeadword, verbOf } from '../lexicon/describe.js';
+import { setFrequencies } from '../lexicon/frequency.js';
+import { settleGenders } from '../lexicon/genders.js';
+import { headwordId } from '../lexicon/identity.js';
+import { createJoin } from '../lexicon/join.js';
+import { commonestFirst, corpusLemmas, createGenderLookup } from '../lexicon/lemmas.js';
+import { createParticipleFinder } from '../lexicon/participles.js';
+import { chooseRows } from '../lexicon/rows.js';
+import { readStemLists } from '../lexicon/stemLists.js';
+import { readWords, relabel } from '../lexicon/words.js';
+import { expectCount } from '../reading.js';
+
+export const sources = ['grammar-tables'];
+export const needs = ['monier-williams', 'corpus'];
+export const files = ['lexicon'];
+
+function joinCorpus(corpus, lemmas, words) {
+  const wordOfLemma = createJoin(words, readLemmaExceptions());
+  const participleOf = createParticipleFinder(words);
+  const [ofType, ofLemma] = [[], []];
+  for (const word of words) Object.assign(word, { count: 0, lemmas: [] });
+  for (const lemma of lemmas) {
+    const word = wordOfLemma(lemma);
+    word?.lemmas.push(lemma);
+    for (const index of lemma.types) {
+      const type = corpus.types[index];
+      ofLemma[index] = word;
+      ofType[index] = participleOf(type) ?? word;
+      if (ofType[index]) ofType[index].count += type.count;
+    }
+  }
+  return { ofType, ofLemma };
+}
+
+// Where the dictionary gives no label at all, a lemma of the same spelling may.
+function labelFromCorpus(word, homonyms) {
+  if (word.pos) return;
+  const [lemma] = word.lemmas.toSorted((first, second) => second.count - first.count);
+  if (!lemma) return;
+  const gender = commonestFirst(lemma.genders)[0]?.[0];
+  if (lemma.pos !== 'noun') relabel(word, { pos: lemma.pos, genders: [] }, homonyms);
+  else if (gender) relabel(word, { pos: 'noun', genders: [gender] }, homonyms);
+}
+
+export function run({ source, resultOf }) {
+  const { records } = resultOf('monier-williams');
+  const corpus = resultOf('corpus');
+  const stemLists = readStemLists(source('grammar-tables'));
+  const lemmas = corpusLemmas(corpus);
+  const wordsByKey = readWords(records, {
+    ...stemLists,
+    correction: readLabelCorrections(),
+    corpusGender: createGenderLookup(lemmas),
+    phrasesIn,
+  });
+  const words = [...wordsByKey.values()].flat();
+  for (const word of words) if (word.pos === 'verb') word.verb = verbOf(word, records);
+
+  const { ofType, ofLemma } = joinCorpus(corpus, lemmas, words);
+  for (const word of words) labelFromCorpus(word, wordsByKey.get(word.key));
+  const rows = [...wordsByKey.values()].flatMap(chooseRows);
+  for (const word of rows) settleGenders(word, records, stemLists);
+  const headwords = rows.map((word) => toHeadword(word, records));
+  expectCount('distinct ids', new Set(headwords.map(({ id }) => id)).size, headwords.length);
+
+  const idsOf = (joined) =>
+    Float64Array.from(joined, (word) => (word ? headwordId(word.host ?? word) : 0));
+  const headwordOfType = idsOf(ofType);
+  setFrequencies(headwords, corpus.types, headwordOfType);
+  const sections = rows.map((word) =>
+    sectionsOf(word).map((senses) => [
+      senses[0].record,
+      ...senses
+        .sort((first, second) => first.paragraph - second.paragraph)
+        .map(({ paragraph, hasFalseLabel }) => (hasFalseLabel ? ~paragraph : paragraph)),
+    ]),
+  );
+  return { headwords, headwordOfType, lemmaHeadwordOfType: idsOf(ofLemma), sections };
+}

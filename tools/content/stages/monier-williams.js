@@ -1,0 +1,17 @@
+// Monier-Williams as a list of records in the book's order (see monierWilliams/readPage.js).
+import { readFileSync } from 'node:fs';
+import { readPage } from '../monierWilliams/readPage.js';
+import { expectCount } from '../reading.js';
+
+export const sources = ['monier-williams'];
+
+const PAGES = 317;
+
+export function run({ source }) {
+  const records = Array.from({ length: PAGES }, (_, index) =>
+    readPage(readFileSync(source('monier-williams', `MT/data/en/MW/${index + 1}.html`), 'utf8')),
+  ).flat();
+  const paragraphs = records.flatMap((record) => record.paragraphs);
+  expectCount('Monier-Williams paragraphs', paragraphs.length, 286762);
+  return { records };
+}
