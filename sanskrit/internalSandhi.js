@@ -2,7 +2,7 @@
 
 const RETROFLEX_CAUSES = 'rfFz';
 const LETS_RETROFLEXION_PASS = 'aAiIuUxeEoOkKgGNpPbBmyvhM';
-const MAY_FOLLOW_RETROFLEX_N = 'aAiIuUfFeEoOnmyv';
+const MAY_FOLLOW_RETROFLEX_N = 'aAiIuUfFeEoOmyv';
 
 /** Whether an n that came next would turn into ṇ: true of 'rAme', false of 'deve' and 'arTe'. */
 export function retroflexesN(text, end = text.length) {

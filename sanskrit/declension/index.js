@@ -3,21 +3,18 @@
 //
 //   const [{ stem, paradigm }] = declension.stemsOf({ key: 'rAma', pos: 'noun', genders: ['m'] });
 //   declension.decline(stem, paradigm)[2][0]   // ['rAmeRa']
-//   declension.identify('rAmeRa')              // holds { stem: 'rAma', paradigm, cells: [ins. sg. m.] }
 import { CASES, NUMBERS } from '../features.js';
 import { joinWithRetroflexion } from '../internalSandhi.js';
-import { createIdentifier } from './identify.js';
 import { COMPOUND_CELL, compileParadigm, tailOf } from './paradigm.js';
 import { createStemFinder } from './stems.js';
 
 export function createDeclension(paradigmData) {
   const paradigms = paradigmData.map(compileParadigm);
-  let identifier;
 
   function formsIn(stem, id, cell) {
     const { tail, cells } = tailOf(stem, paradigms[id]);
     const head = stem.slice(0, -tail.length);
-    return cells[cell].map(({ text }) => joinWithRetroflexion(head, text));
+    return cells[cell].map((ending) => joinWithRetroflexion(head, ending));
   }
 
   return {
@@ -34,11 +31,5 @@ export function createDeclension(paradigmData) {
 
     /** The word as it opens a compound: rāja, mahā, mat. */
     compoundForms: (stem, id) => formsIn(stem, id, COMPOUND_CELL),
-
-    /** Every { stem, paradigm, cells, endsInR } that gives the form; `endsInR` if its ḥ is an r. */
-    identify(form) {
-      identifier ??= createIdentifier(paradigms);
-      return identifier(form);
-    },
   };
 }

@@ -1,5 +1,5 @@
 // Works a paradigm's endings out into rewrites of a stem's last sounds, its "tail": for vāc, the
-// tail 'c' becomes 'k', 'cO', … 'gBiH'. Declining applies a rewrite, and identifying undoes one.
+// tail 'c' becomes 'k', 'cO', … 'gBiH'.
 import { CASES, NUMBERS } from '../features.js';
 import { joinConsonantStem } from './consonantStems.js';
 
@@ -7,26 +7,10 @@ import { joinConsonantStem } from './consonantStems.js';
 const WEAK = '°';
 const PAUSA = { s: 'H', r: 'H', d: 't' };
 
-const cellFeatures = (gender) => [
-  ...CASES.flatMap((name) =>
-    NUMBERS.map((number) =>
-      Object.freeze({ case: name, number, ...(gender !== 'none' && { gender }) }),
-    ),
-  ),
-  Object.freeze({ compound: true }),
-];
-
+/** Cells are the 24 of the table, row by row, and then the compound stem. */
 export const COMPOUND_CELL = CASES.length * NUMBERS.length;
 
-/** The features of each cell, by gender: the 24 of the table, row by row, then the compound stem. */
-export const CELL_FEATURES = Object.fromEntries(
-  ['m', 'f', 'n', 'none'].map((gender) => [gender, cellFeatures(gender)]),
-);
-
-const inPausa = (text) => ({
-  text: text.slice(0, -1) + (PAUSA[text.at(-1)] ?? text.at(-1)),
-  endsInR: text.endsWith('r'),
-});
+const inPausa = (text) => text.slice(0, -1) + (PAUSA[text.at(-1)] ?? text.at(-1));
 
 function rewritesOf(tail, { drops, weak, finals, closesAs, compound, endings }) {
   const join = (ending) => {

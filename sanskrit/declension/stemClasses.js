@@ -21,11 +21,11 @@ export const PRONOUNS_AND_NUMERALS = [
   [/^-(asmad|mad)$/, { like: 'asmad', stem: 'asmad' }],
   [/^-(yuzmad|tvad)$/, { like: 'yuzmad', stem: 'yuzmad' }],
   [/^-(kim|ka)$/, { like: 'kim', stem: 'kim' }],
-  [/^-(tad|ta)$/, { like: 'tad', stem: 'tad' }],
+  [/^-(tad|ta|sa)$/, { like: 'tad', stem: 'tad' }],
   [/^-(etad|eta)$/, { like: 'etad', stem: 'etad' }],
   [/^-(yad|ya)$/, { like: 'yad', stem: 'yad' }],
   [/^-(enad|ena)$/, { like: 'enad', stem: 'enad' }],
-  [/^-tyad$/, { like: 'tyad' }],
+  [/^-(tyad|tya)$/, { like: 'tyad', stem: 'tyad' }],
   [/^-idam$/, { like: 'idam' }],
   [/^-adas$/, { like: 'adas' }],
   [/^-dvi$/, { like: 'dvi' }],
@@ -159,8 +159,9 @@ export const STEM_CLASSES = [
   [/an$/, { like: 'rAjan', n: 'nAman' }],
 ];
 
-/** Participles in -at, whose class the verb's conjugation decides and not their look. */
+/** Participles, whose class the verb's conjugation decides and not their look. */
 export const PARTICIPLE_CLASSES = {
+  inA: { m: 'deva', f: LONG_A, n: 'Pala' },
   thematic: { like: 'gacCat', f: STRONG_I },
   either: { like: 'tudat', f: EITHER_I },
   athematic: { like: 'kurvat', f: PLAIN_I },
