@@ -1,0 +1,76 @@
+// Works out what a query may mean, before anything is looked up.
+import { cleanText, cleanTextToKey, keyToPlain, scriptOf } from '../../sanskrit/normalise.js';
+import { keysInAsciiSchemes } from '../../sanskrit/romanisations.js';
+import { HIATUS_RULES, ORTHOGRAPHIC_RULES, POPULAR_RULES } from '../../sanskrit/spellingRules.js';
+
+export const MAX_QUERY_LENGTH = 64;
+const TWO_EDITS_FROM = 6;
+
+const EXACT = { isLoose: false, variantRules: ORTHOGRAPHIC_RULES };
+const BY_EAR = {
+  isLoose: true,
+  variantRules: [...POPULAR_RULES, ...ORTHOGRAPHIC_RULES],
+  literalRules: HIATUS_RULES,
+};
+
+// The likeliest plain IAST for a popular spelling, so that a typo in one is still a close match.
+const RESPELLINGS = { sh: 's', chh: 'ch', ch: 'c', aa: 'a', ee: 'i', oo: 'u', ou: 'au', gy: 'jn' };
+const respell = (plain) =>
+  plain
+    .replace(/sh|chh?|aa|ee|oo|ou|^gy/g, (letters) => RESPELLINGS[letters])
+    .replace(/(^|[^aeiou])ri(?=[^aeiouy])/g, '$1r');
+
+/** The texts that close matches are measured from, each with its alphabet. */
+function typoTargets(script, typed, key, schemeKeys) {
+  const inSounds = (text) => ({ alphabet: 'sounds', text });
+  if (script === 'devanagari' || script === 'iast') {
+    return [{ alphabet: script, text: typed }, inSounds(key)];
+  }
+  const plain = keyToPlain(key);
+  const texts = new Set([script === 'plain' ? typed : plain, respell(plain)]);
+  const inPlain = [...texts].map((text) => ({ alphabet: 'plain', text }));
+  return [...inPlain, ...schemeKeys.slice(0, 1).map(inSounds)];
+}
+
+const truncate = (input) =>
+  Array.from(input.trim().slice(0, 2 * MAX_QUERY_LENGTH))
+    .slice(0, MAX_QUERY_LENGTH)
+    .join('');
+
+/**
+ * Null for a query with no letters. A reading is a key with the rules for respelling it; `isVariant`
+ * says that even its own spelling is not what was typed. `fallbacks` are for when nothing is found.
+ */
+export function readQuery(input) {
+  const text = truncate(input);
+  const clean = cleanText(text);
+  if (!clean) return null;
+  const script = scriptOf(clean);
+  const key = cleanTextToKey(clean).replace(/ /g, '');
+  if (!key) return null;
+  const typed = clean.replace(/[ -]/g, '');
+  const schemeKeys = keysInAsciiSchemes(text.replace(/^[√\s]+|[\s-]+|[.,;!?]+$/g, ''));
+
+  const isExact = script === 'devanagari' || script === 'iast';
+  const isVariant = script === 'cyrillic' || schemeKeys.length > 0 || /[fqwxz]/.test(typed);
+  const readings = [
+    ...schemeKeys.map((schemeKey) => ({ ...EXACT, key: schemeKey, isVariant: false })),
+    { ...(isExact ? EXACT : BY_EAR), key, isVariant },
+  ];
+
+  // Some diacritics may have been left out, and a last colon may be only a colon.
+  const fallbackKeys = script === 'iast' ? [key] : [];
+  if (text.endsWith(':') && key.length > 1) fallbackKeys.push(key.replace(/H$/, ''));
+  const fallbackRules = script === 'devanagari' ? EXACT : BY_EAR;
+
+  return {
+    text,
+    script,
+    readings,
+    fallbacks: fallbackKeys.map((other) => ({ ...fallbackRules, key: other, isVariant: true })),
+    typoTargets: typoTargets(script, typed, key, schemeKeys),
+    maxEdits: typed.length < TWO_EDITS_FROM ? 1 : 2,
+    wantsRoot: text.includes('√'),
+    isPhrase: clean.includes(' ') && !(schemeKeys.length > 0 && !/\s/.test(text)),
+  };
+}
