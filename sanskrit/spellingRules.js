@@ -44,7 +44,7 @@ export const POPULAR_RULES = [
   [/ei/g, ['E']],
   [/^O(?=m)/g, ['o']],
   [/gy|gny?|dny|jny/g, ['jY']],
-  [/ny/g, ['Y']],
+  [/ny/g, ['Y', 'Mny']],
   [/n(?=[vyrl])/g, ['M']],
   [/i(?=[aA])/g, ['y', 'iy']],
   [/T/g, ['t']],

@@ -18,9 +18,9 @@ const hitOf = ({ ids, counts, flags }, word, match) => ({
   match,
 });
 
-function closeHits(index, query, installed) {
+function closeHits(index, typoTargets, installed) {
   const { counts, places } = index;
-  const distances = closeWords(index, query, installed);
+  const distances = closeWords(index, typoTargets, installed);
   return [...distances.keys()]
     .sort(
       (a, b) =>
@@ -94,7 +94,8 @@ export function createSearch({ content, volumes, headwords, forms, analyzer }) {
 
     const isExact = !isGuess && [...literal, ...variant].some(isInstalled);
     const others = distinct([...literal, ...variant, ...form, ...prefix].filter(isInstalled));
-    const hits = orderHits(others, isExact ? [] : closeHits(index, query, installed), isGuess);
+    const targets = query.typoTargets.filter((target) => !target.isGuess || others.length === 0);
+    const hits = orderHits(others, isExact ? [] : closeHits(index, targets, installed), isGuess);
     const [byId, suggestAnalyzer] = await Promise.all([
       headwords.byIds(hits.map(({ id }) => id)),
       query.isPhrase || (others.length === 0 && splitsBySandhi(query.text)),

@@ -46,17 +46,17 @@ function compile(text, alphabet) {
   return { width, matches, firsts, seconds };
 }
 
-/** A Map of trie node to distance, for the keys within `limit` edits of `text` in that alphabet. */
-export function nodesNear({ labels, sizes }, { text, alphabet }, limit) {
+/** A Map of trie node to distance, for the keys within `maxEdits` edits of `text` in that alphabet. */
+export function nodesNear({ labels, sizes }, { text, alphabet, maxEdits }) {
   const { width, matches, firsts, seconds } = compile(text, ALPHABETS[alphabet]);
-  const firstLane = MAX_EDITS - limit;
+  const firstLane = MAX_EDITS - maxEdits;
   const found = new Map();
 
   function endWord(node, state, depth, lastLetter) {
     if (lastLetter !== NO_LETTER) state = advance(state, matches[depth++ * width + lastLetter]);
     const bit = text.length - depth + MAX_EDITS;
     if (bit < 0 || bit > 2 * MAX_EDITS) return;
-    for (let edits = 0; edits <= limit; edits++) {
+    for (let edits = 0; edits <= maxEdits; edits++) {
       if (state & (1 << ((firstLane + edits) * LANE + bit))) return void found.set(node, edits);
     }
   }
@@ -79,7 +79,7 @@ export function nodesNear({ labels, sizes }, { text, alphabet }, limit) {
       let nextDepth = depth + 1;
       const second = seconds[context + sound];
       if (second !== NO_LETTER) next = advance(next, matches[nextDepth++ * width + second]);
-      if (next && nextDepth <= text.length + limit) {
+      if (next && nextDepth <= text.length + maxEdits) {
         visit(child, next, nextDepth, CONTEXT_AFTER[sound]);
       }
     }

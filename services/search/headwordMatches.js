@@ -40,10 +40,10 @@ export function spelledWords(index, readings, script) {
 }
 
 /** A Map of word to distance, for every word in a dictionary of `mask` that is close to the query. */
-export function closeWords(index, { typoTargets, maxEdits }, mask) {
+export function closeWords(index, typoTargets, mask) {
   const distances = new Map();
   for (const target of typoTargets) {
-    nodesNear(index, target, maxEdits).forEach((distance, node) => {
+    nodesNear(index, target).forEach((distance, node) => {
       for (const word of wordsAt(index, node)) {
         if (!(index.flags[word] & mask)) continue;
         distances.set(word, Math.min(distance, distances.get(word) ?? distance));

@@ -20,16 +20,33 @@ const respell = (plain) =>
     .replace(/sh|chh?|aa|ee|oo|ou|^gy/g, (letters) => RESPELLINGS[letters])
     .replace(/(^|[^aeiou])ri(?=[^aeiouy])/g, '$1r');
 
-/** The texts that close matches are measured from, each with its alphabet. */
+/** What close matches are measured from: { text, alphabet, maxEdits }. */
 function typoTargets(script, typed, key, schemeKeys) {
-  const inSounds = (text) => ({ alphabet: 'sounds', text });
+  const maxEdits = typed.length < TWO_EDITS_FROM ? 1 : 2;
   if (script === 'devanagari' || script === 'iast') {
-    return [{ alphabet: script, text: typed }, inSounds(key)];
+    return [
+      { text: typed, alphabet: script, maxEdits },
+      { text: key, alphabet: 'sounds', maxEdits },
+    ];
   }
-  const plain = keyToPlain(key);
-  const texts = new Set([script === 'plain' ? typed : plain, respell(plain)]);
-  const inPlain = [...texts].map((text) => ({ alphabet: 'plain', text }));
-  return [...inPlain, ...schemeKeys.slice(0, 1).map(inSounds)];
+  const text = script === 'plain' ? typed : keyToPlain(key);
+  const targets = [{ text, alphabet: 'plain', maxEdits }];
+  // A respelling is itself a guess, so it is allowed only one edit more.
+  const respelt = respell(keyToPlain(key));
+  if (respelt !== text)
+    targets.push({ text: respelt, alphabet: 'plain', maxEdits: 1, isGuess: true });
+  if (schemeKeys.length > 0) targets.push({ text: schemeKeys[0], alphabet: 'sounds', maxEdits });
+  return targets;
+}
+
+/** A diacritic or a last virāma may have been left out, and a last colon may be only a colon. */
+function fallbackReadings(script, text, key) {
+  const keys = [];
+  if (script === 'iast') keys.push(key);
+  if (script === 'devanagari' && key.endsWith('a')) keys.push(key.slice(0, -1));
+  if (text.endsWith(':') && key.endsWith('H')) keys.push(key.slice(0, -1));
+  const rules = script === 'devanagari' ? EXACT : BY_EAR;
+  return keys.filter(Boolean).map((other) => ({ ...rules, key: other, isVariant: true }));
 }
 
 const truncate = (input) =>
@@ -58,18 +75,12 @@ export function readQuery(input) {
     { ...(isExact ? EXACT : BY_EAR), key, isVariant },
   ];
 
-  // Some diacritics may have been left out, and a last colon may be only a colon.
-  const fallbackKeys = script === 'iast' ? [key] : [];
-  if (text.endsWith(':') && key.length > 1) fallbackKeys.push(key.replace(/H$/, ''));
-  const fallbackRules = script === 'devanagari' ? EXACT : BY_EAR;
-
   return {
     text,
     script,
     readings,
-    fallbacks: fallbackKeys.map((other) => ({ ...fallbackRules, key: other, isVariant: true })),
+    fallbacks: fallbackReadings(script, text, key),
     typoTargets: typoTargets(script, typed, key, schemeKeys),
-    maxEdits: typed.length < TWO_EDITS_FROM ? 1 : 2,
     wantsRoot: text.includes('√'),
     isPhrase: clean.includes(' ') && !(schemeKeys.length > 0 && !/\s/.test(text)),
   };

@@ -29,7 +29,7 @@ for (const [alphabet, write] of Object.entries(WRITERS)) {
         const scanned = words
           .map((word, id) => [id, editDistance(text, word, limit)])
           .filter(([, distance]) => distance <= limit);
-        const walked = [...nodesNear(index, { text, alphabet }, limit)].flatMap(
+        const walked = [...nodesNear(index, { text, alphabet, maxEdits: limit })].flatMap(
           ([node, distance]) => wordsAt(index, node).map((word) => [index.ids[word], distance]),
         );
         assert.deepEqual(new Map(walked), new Map(scanned));
