@@ -1,16 +1,60 @@
+import { useCallback } from 'react';
 import { create } from 'zustand';
-import { BASE_DICTIONARY } from '../services/dictionaries.js';
+import { useShallow } from 'zustand/react/shallow';
+import { isOnline } from '../api/connection.js';
+import { createPackSource } from '../api/packSource';
+import { packsUrl } from '../api/packsUrl.js';
+import { DICTIONARIES } from '../services/dictionaries.js';
+import { openDownloads } from '../services/downloads/index.js';
+import { installedDictionaryIds } from '../services/downloads/volumes.js';
+import { openExpoDatabase, REPLACEABLE_FOLDER } from '../storage/expoDatabase.js';
+import { packFiles } from '../storage/packFiles';
+import { saved } from './toast.js';
+import { useLoaded } from './useLoaded.js';
 
-export const useDownloads = create(() => ({ installedIds: [BASE_DICTIONARY.id] }));
+/** Each pack's state, by its id. */
+const usePacks = create(() => ({}));
+
+let downloads;
+
+/** Returns the `volumes` that services are handed. A launch that is tried again reuses them. */
+export async function startDownloads({ content }) {
+  const baseUrl = packsUrl();
+  downloads ??= await openDownloads({
+    content,
+    database: await openExpoDatabase('downloads.db', REPLACEABLE_FOLDER),
+    files: packFiles,
+    source: baseUrl && createPackSource({ baseUrl, files: packFiles }),
+    isOnline,
+    onChange: (id, state) => usePacks.setState({ [id]: state }),
+  });
+  return downloads.volumes;
+}
+
+/** { sizeBytes, status, problem, step, progress }, or undefined if this content has no such pack. */
+export const usePack = (id) => usePacks((packs) => packs[id]);
+
+export const useHasOutdatedVolumes = () =>
+  usePacks((packs) => DICTIONARIES.some(({ id }) => packs[id]?.problem === 'outdated'));
 
 /** The installed dictionaries; the array changes only when they do. */
-export const useInstalledIds = () => useDownloads((state) => state.installedIds);
+export const useInstalledIds = () =>
+  usePacks(
+    useShallow((packs) => installedDictionaryIds((id) => packs[id]?.status === 'installed')),
+  );
 
-/** Returns the `volumes` that services are handed. */
-export async function startDownloads() {
-  return {
-    installedIds: () => useDownloads.getState().installedIds,
-    articlesFor: async () => [],
-    russianGlosses: async () => new Map(),
-  };
+/** An image URI; null when its pack is not downloaded, and undefined while it is being read. */
+export function usePicture(packId, pictureId) {
+  const isInstalled = usePacks((packs) => packs[packId]?.status === 'installed');
+  const read = useCallback(
+    () => isInstalled && downloads.picture(packId, pictureId),
+    [isInstalled, packId, pictureId],
+  );
+  const { data, error, isLoading } = useLoaded(read);
+  if (!isInstalled || error) return null;
+  return isLoading ? undefined : data;
 }
+
+export const downloadPack = (id) => downloads.download(id);
+export const cancelPack = (id) => saved(downloads.cancel(id));
+export const deletePack = (id) => saved(downloads.remove(id));

@@ -1,9 +1,11 @@
+import { createQueue } from './queue.js';
+
 /**
  * Completes a platform's connection ({ all, run, exec, close }, all asynchronous, with parameters
  * as an array) into the database that services are handed. Transactions run one after another.
  */
 export function createDatabase(connection) {
-  let lastTransaction = Promise.resolve();
+  const inTurn = createQueue();
 
   async function transact(work) {
     await connection.exec('BEGIN');
@@ -21,10 +23,6 @@ export function createDatabase(connection) {
   return {
     ...connection,
     get: async (sql, parameters) => (await connection.all(sql, parameters))[0] ?? null,
-    transaction(work) {
-      const result = lastTransaction.then(() => transact(work));
-      lastTransaction = result.catch(() => {});
-      return result;
-    },
+    transaction: (work) => inTurn(() => transact(work)),
   };
 }

@@ -1,9 +1,13 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
 import { createDatabase } from './database.js';
 
-export async function openExpoDatabase(name) {
-  const sqlite = await openDatabaseAsync(name);
+/** For databases that can be made again. app.config.js keeps this folder out of iOS backups. */
+export const REPLACEABLE_FOLDER = `${defaultDatabaseDirectory}/replaceable`;
+
+export async function openExpoDatabase(name, folder) {
+  const sqlite = await openDatabaseAsync(name, {}, folder);
   return createDatabase({
+    sqlite,
     all: (sql, parameters = []) => sqlite.getAllAsync(sql, parameters),
     run: (sql, parameters = []) => sqlite.runAsync(sql, parameters),
     exec: (sql) => sqlite.execAsync(sql),

@@ -1,1 +1,86 @@
-export default { en: {}, ru: {} };
+export default {
+  en: {
+    megabytes: (count) => `${count} MB`,
+    statuses: {
+      notInstalled: 'Not installed',
+      downloading: 'Downloading',
+      installed: 'Installed',
+      failed: 'Failed',
+    },
+    steps: {
+      receiving: (percent) => `Downloading: ${percent}%`,
+      waiting: (percent) => `Waiting for a connection: ${percent}%`,
+      installing: () => 'Installing',
+    },
+    refusals: { offline: 'No connection', noSpace: 'Not enough storage' },
+    refusalHints: {
+      offline: () => 'Connect to the internet and try again.',
+      noSpace: (size) => `Installing needs ${size} of free space.`,
+    },
+    problems: {
+      unreachable: 'The server could not be reached.',
+      refused: 'The server refused the download. Try again later.',
+      missing: 'The server has no such file for this version of the app. Try updating the app.',
+      otherContent: 'The file on the server was built for another version of the app.',
+      damaged: 'The file arrived damaged, and was not installed.',
+      noSpace: 'Not enough storage',
+      notSaved: 'The file could not be installed. Check the free space.',
+      noAddress: 'This build of the app has no download address.',
+      outdated: 'The app was updated, and this needs downloading again.',
+    },
+    deleteTitle: 'Delete this download?',
+    deleteMessage: (size) =>
+      `This frees ${size}. Your favourites and bookmarks stay, and you can download it again.`,
+    builtIn: 'Built in',
+    notInStarter: 'Not part of the starter content',
+    descriptions: {
+      mw: 'Sanskrit–English, 1899',
+      apte: 'Sanskrit–English, 1890',
+      macdonell: 'Sanskrit–English, 1893',
+      pwg: 'Sanskrit–German, 1855–1875',
+      fris: 'Sanskrit–Russian, 1956',
+    },
+  },
+  ru: {
+    megabytes: (count) => `${String(count).replace('.', ',')} МБ`,
+    statuses: {
+      notInstalled: 'Не установлено',
+      downloading: 'Скачивается',
+      installed: 'Установлено',
+      failed: 'Ошибка',
+    },
+    steps: {
+      receiving: (percent) => `Скачивание: ${percent}%`,
+      waiting: (percent) => `Ожидание сети: ${percent}%`,
+      installing: () => 'Установка',
+    },
+    refusals: { offline: 'Нет соединения', noSpace: 'Недостаточно места' },
+    refusalHints: {
+      offline: () => 'Подключитесь к интернету и попробуйте снова.',
+      noSpace: (size) => `Для установки нужно ${size} свободного места.`,
+    },
+    problems: {
+      unreachable: 'Не удалось связаться с сервером.',
+      refused: 'Сервер отказал в скачивании. Попробуйте позже.',
+      missing: 'На сервере нет файла для этой версии приложения. Попробуйте обновить приложение.',
+      otherContent: 'Файл на сервере собран для другой версии приложения.',
+      damaged: 'Файл пришёл повреждённым и не был установлен.',
+      noSpace: 'Недостаточно места',
+      notSaved: 'Не удалось установить файл. Проверьте свободное место.',
+      noAddress: 'В этой сборке приложения не задан адрес для скачивания.',
+      outdated: 'Приложение обновилось, и это нужно скачать заново.',
+    },
+    deleteTitle: 'Удалить скачанное?',
+    deleteMessage: (size) =>
+      `Освободится ${size}. Избранное и закладки останутся, а скачать можно будет снова.`,
+    builtIn: 'Встроенный',
+    notInStarter: 'Не входит в начальный набор',
+    descriptions: {
+      mw: 'Санскритско-английский, 1899',
+      apte: 'Санскритско-английский, 1890',
+      macdonell: 'Санскритско-английский, 1893',
+      pwg: 'Санскритско-немецкий, 1855–1875',
+      fris: 'Санскритско-русский, 1956',
+    },
+  },
+};

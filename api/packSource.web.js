@@ -1,0 +1,1 @@
+export { createHttpPackSource as createPackSource } from './httpPackSource.js';

@@ -1,0 +1,73 @@
+// The database of downloads: each pack's saved state, and the rows of those installed.
+import { migrate } from '../../storage/migrate.js';
+import { createQueue } from '../../storage/queue.js';
+import { DOWNLOAD_MIGRATIONS, PACK_TABLES } from '../../storage/schema/downloads.js';
+
+export async function openPackStore({ database, files }) {
+  // The file shrinks as rows go. A file with tables already has the setting, which costs a write.
+  const { page_count: pages } = await database.get('PRAGMA page_count');
+  if (pages === 0) await database.exec('PRAGMA auto_vacuum = FULL');
+  await migrate(database, DOWNLOAD_MIGRATIONS);
+
+  // Any write made during an import would join its transaction, and any open read would stop a
+  // pack from being attached or detached.
+  const asOnlyWriter = createQueue();
+  const asOnlyReader = createQueue();
+
+  const writeState = ({ id, sha256 }, status, problem = null) =>
+    database.run('REPLACE INTO download VALUES (?, ?, ?, ?)', [id, sha256, status, problem]);
+
+  // In batches, so that searches are answered between them.
+  async function copyTable(packId, { name, key, values, batch }, signal) {
+    const rowsFrom = `FROM pack.${name} WHERE ${key} >= ? ORDER BY ${key}`;
+    let next = await database.get(`SELECT ${key} AS key FROM pack.${name} ORDER BY ${key} LIMIT 1`);
+    while (next) {
+      await database.run(
+        `INSERT INTO main.${name} SELECT ?, ${key}, ${values} ${rowsFrom} LIMIT ${batch}`,
+        [packId, next.key],
+      );
+      if (signal.aborted) throw new Error('The import was cancelled.');
+      next = await database.get(`SELECT ${key} AS key ${rowsFrom} LIMIT 1 OFFSET ${batch}`, [
+        next.key,
+      ]);
+    }
+  }
+
+  async function copyPack(pack, signal) {
+    const present = await database.all('SELECT name FROM pack.sqlite_schema');
+    for (const table of PACK_TABLES) {
+      if (present.some(({ name }) => name === table.name)) await copyTable(pack.id, table, signal);
+    }
+    await writeState(pack, 'installed');
+  }
+
+  return {
+    /** Sees the rows of an unfinished import too: ask only about packs that are installed. */
+    read: (sql, parameters) => asOnlyReader(() => database.all(sql, parameters)),
+
+    savedStates: () => database.all('SELECT pack_id AS id, sha256, status, problem FROM download'),
+
+    saveState: (pack, status, problem) => asOnlyWriter(() => writeState(pack, status, problem)),
+
+    /** Copies a downloaded pack's rows and marks it installed, in one transaction. */
+    install: (pack, signal) =>
+      asOnlyWriter(async () => {
+        try {
+          await asOnlyReader(() => files.attach(pack.remotePath, database));
+          await database.transaction(() => copyPack(pack, signal));
+        } finally {
+          // It may never have been attached.
+          await asOnlyReader(() => database.exec('DETACH pack')).catch(() => {});
+        }
+      }),
+
+    /** A batch to a transaction, so that even a nearly full device has room for the journal. */
+    async removeRows(packId) {
+      for (const { name, batch } of PACK_TABLES) {
+        const sql = `DELETE FROM main.${name}
+          WHERE rowid IN (SELECT rowid FROM main.${name} WHERE pack_id = ? LIMIT ${batch})`;
+        while ((await asOnlyWriter(() => database.run(sql, [packId]))).changes === batch);
+      }
+    },
+  };
+}
