@@ -21,11 +21,13 @@ const respell = (plain) =>
     .replace(/(^|[^aeiou])ri(?=[^aeiouy])/g, '$1r');
 
 /** What close matches are measured from: { text, alphabet, maxEdits }. */
-function typoTargets(script, typed, key, schemeKeys) {
+function typoTargets({ text: input, script, typed, key, schemeKeys }) {
   const maxEdits = typed.length < TWO_EDITS_FROM ? 1 : 2;
   if (script === 'devanagari' || script === 'iast') {
+    // Cleaning mends stray Devanagari signs, which may have been the typo.
+    const unmended = script === 'devanagari' ? input.replace(/[^\u0900-\u0963]/g, '') : typed;
     return [
-      { text: typed, alphabet: script, maxEdits },
+      ...[...new Set([typed, unmended])].map((text) => ({ text, alphabet: script, maxEdits })),
       { text: key, alphabet: 'sounds', maxEdits },
     ];
   }
@@ -80,7 +82,7 @@ export function readQuery(input) {
     script,
     readings,
     fallbacks: fallbackReadings(script, text, key),
-    typoTargets: typoTargets(script, typed, key, schemeKeys),
+    typoTargets: typoTargets({ text, script, typed, key, schemeKeys }),
     wantsRoot: text.includes('√'),
     isPhrase: clean.includes(' ') && !(schemeKeys.length > 0 && !/\s/.test(text)),
   };
