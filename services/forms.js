@@ -1,1 +1,75 @@
-export const createForms = () => ({});
+// The form index: from an inflected form to its headword and grammar, whether or not any text has it.
+import { pausaForms, spokenForm } from '../sanskrit/sandhi/pausa.js';
+import { formsSpelt } from '../sanskrit/splitter/index.js';
+import { soundsOf } from '../sanskrit/splitter/sounds.js';
+import { unpackTag } from '../sanskrit/tags.js';
+import { iastToKey } from '../sanskrit/transliterate.js';
+import { createReadingFinder } from './forms/readings.js';
+
+/** The spellings under which a typed form may be indexed. */
+function indexedSpellings(key) {
+  const spellings = /[^aAiIuUfFxeEoO][sr]$/.test(key) ? [] : pausaForms(key).slice(0, 1);
+  return /[aA]H$/.test(key) ? [...spellings, spellings[0].replace(/H$/, 'r')] : spellings;
+}
+
+const bufferOf = (bytes) =>
+  bytes.byteLength === bytes.buffer.byteLength ? bytes.buffer : bytes.slice().buffer;
+
+export function createForms({ content, headwords }) {
+  const readingsOf = createReadingFinder(content);
+  const modelParts = new Map();
+
+  /** One of the analyzer's large tables, as an ArrayBuffer, read once; null if there is none. */
+  function modelPart(name) {
+    if (!modelParts.has(name)) {
+      const loading = content.get('SELECT data FROM analyzer_model WHERE name = ?', [name]);
+      modelParts.set(
+        name,
+        loading.then((row) => row && bufferOf(row.data)),
+      );
+      loading.catch(() => modelParts.delete(name));
+    }
+    return modelParts.get(name);
+  }
+
+  const automaton = async () => new Uint32Array(await modelPart('automaton'));
+
+  async function lookupSpellings(spellingsByKey) {
+    const readings = await readingsOf(new Set([...spellingsByKey.values()].flat()));
+    const ids = [...readings.values()].flat().map(({ headwordId }) => headwordId);
+    const words = await headwords.byIds([...new Set(ids)].filter(Boolean));
+    const hitsOf = (form) =>
+      readings.get(form).map(({ headwordId, lemma, tag, count }) => ({
+        key: spokenForm(form),
+        headwordId: headwordId || null,
+        lemma: lemma ?? words.get(headwordId).key,
+        features: unpackTag(tag).features,
+        count,
+      }));
+    const found = new Map();
+    for (const [key, spellings] of spellingsByKey) {
+      const hits = spellings.flatMap(hitsOf).sort((a, b) => b.count - a.count);
+      if (hits.length > 0) found.set(key, hits);
+    }
+    return found;
+  }
+
+  return {
+    readingsOf,
+    modelPart,
+    automaton,
+
+    /** Loads what lookupPlain needs. */
+    prepare: automaton,
+
+    /** A Map from each known key to [{ key, headwordId, lemma, features, count }], best first. */
+    lookup: (keys) => lookupSpellings(new Map(keys.map((key) => [key, indexedSpellings(key)]))),
+
+    /** The same for words in Latin without diacritics; each hit's `key` is the form it matched. */
+    async lookupPlain(words) {
+      const edges = await automaton();
+      const spelt = (word) => formsSpelt(edges, soundsOf(iastToKey(word), true));
+      return lookupSpellings(new Map(words.map((word) => [word, spelt(word)])));
+    },
+  };
+}

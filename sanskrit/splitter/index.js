@@ -1,0 +1,52 @@
+// Splits one token into known forms: tathaiva is tathā + eva. It needs only the automaton, and
+// weighs each form by its own frequency; the analyzer then weighs the neighbours.
+import { follow, ROOT, step, summaryAt } from './automaton.js';
+import { bestPaths, FEWEST_PARTS, LIKELIEST } from './bestPaths.js';
+import { buildLattice } from './lattice.js';
+
+const P = globalThis.P ?? {};
+const SHORTEST_PATHS = P.k1 ?? 8;
+const LIKELIEST_PATHS = P.k2 ?? 3;
+
+// Real words are long for their rarity. A string of tiny rare ones is a chance match.
+const FREE_SURPRISE = P.junkA ?? 14;
+const SURPRISE_PER_SOUND = P.junkB ?? 3.2;
+
+const sum = (edges, field) => edges.reduce((total, edge) => total + edge[field], 0);
+
+/**
+ * The splits worth weighing in context, as { edges, parts, score }: those with the fewest parts,
+ * and the likeliest. A generator, like buildLattice, which describes the token.
+ */
+export function* candidateSplits(automaton, token) {
+  const states = yield* buildLattice(automaton, token);
+  const shortest = bestPaths(states, FEWEST_PARTS, SHORTEST_PATHS);
+  if (shortest.length === 0) return [];
+  yield;
+  const leastScore = -FREE_SURPRISE - SURPRISE_PER_SOUND * (token.sounds.length - 1);
+  const splits = new Map();
+  for (const edges of [...shortest, ...bestPaths(states, LIKELIEST, LIKELIEST_PATHS)]) {
+    const name = edges.map(({ form }) => form).join(' ');
+    const score = sum(edges, 'score');
+    if (splits.has(name) || (edges.length > 1 && score < leastScore)) continue;
+    splits.set(name, { edges, parts: sum(edges, 'parts'), score });
+  }
+  return [...splits.values()];
+}
+
+/** The known forms that a whole token can be, letter for letter. */
+export function formsSpelt(automaton, sounds) {
+  const forms = new Set();
+  const readOn = (node, place, letters) => {
+    if (place === sounds.length - 1 && summaryAt(automaton, node)) forms.add(letters);
+    for (const { sound, end } of sounds[place]) {
+      const next = step(automaton, node, sound.charCodeAt(0));
+      if (next) readOn(next, end, letters + sound);
+      const isFinalVisarga = sound === 'H' && end === sounds.length - 1;
+      const withR = isFinalVisarga && follow(automaton, node, 'r');
+      if (withR) readOn(withR, end, `${letters}r`);
+    }
+  };
+  readOn(ROOT, 0, '');
+  return [...forms];
+}

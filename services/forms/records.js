@@ -1,0 +1,125 @@
+// The packed columns of the form index: runs of variable-length integers, seven bits to a byte.
+//
+// A reading is { headwordId, tag, count, rank, lemma, backoff, pairs }. `lemma` is kept only where
+// there is no headword. `rank` numbers the readings that have known neighbours, commonest first,
+// and a pair of neighbours is kept with the rarer of the two, so that common words stay small.
+// A stem's entry is { headwordId, tag, endingSet, lemmaCount }.
+
+/** No ending is longer, which bounds the stems to look for. */
+export const LONGEST_ENDING = 9;
+
+const PAIR_BYTES = 4;
+const STEPS_PER_NAT = 8;
+
+function pushNumber(bytes, number) {
+  for (; number >= 128; number = Math.floor(number / 128)) bytes.push((number % 128) + 128);
+  bytes.push(number);
+}
+
+function readerOf(bytes) {
+  const reader = {
+    offset: 0,
+    next() {
+      let number = 0;
+      for (let scale = 1; ; scale *= 128) {
+        const byte = bytes[reader.offset++];
+        if (byte < 128) return number + byte * scale;
+        number += (byte - 128) * scale;
+      }
+    },
+  };
+  return reader;
+}
+
+const toSteps = (nats) => Math.min(255, Math.round(nats * STEPS_PER_NAT));
+
+/** Names a pair from the side of its rarer word. */
+export const pairCode = (otherRank, isOtherFirst) => otherRank * 2 + (isOtherFirst ? 1 : 0);
+
+/** `pairs` is a list of [pair code, bonus]. */
+export function packReadings(readings) {
+  const bytes = [];
+  for (const { headwordId, tag, count, rank, lemma, backoff, pairs } of readings) {
+    for (const number of [headwordId, tag, count, rank]) pushNumber(bytes, number);
+    if (!headwordId) {
+      pushNumber(bytes, lemma.length);
+      for (const letter of lemma) pushNumber(bytes, letter.charCodeAt(0));
+    }
+    if (!rank) continue;
+    pushNumber(bytes, toSteps(backoff));
+    pushNumber(bytes, pairs.length);
+    for (const [code, bonus] of [...pairs].sort((a, b) => a[0] - b[0])) {
+      bytes.push(code >> 16, (code >> 8) & 255, code & 255, toSteps(bonus));
+    }
+  }
+  return Uint8Array.from(bytes);
+}
+
+export function unpackReadings(bytes) {
+  const reader = readerOf(bytes);
+  const readings = [];
+  while (reader.offset < bytes.length) {
+    const reading = newReading(reader.next(), reader.next());
+    reading.count = reader.next();
+    reading.rank = reader.next();
+    if (!reading.headwordId) {
+      reading.lemma = String.fromCharCode(...Array.from({ length: reader.next() }, reader.next));
+    }
+    if (reading.rank) {
+      reading.backoff = reader.next() / STEPS_PER_NAT;
+      const size = reader.next() * PAIR_BYTES;
+      reading.pairs = bytes.subarray(reader.offset, (reader.offset += size));
+    }
+    readings.push(reading);
+  }
+  return readings;
+}
+
+export const newReading = (headwordId, tag) => ({
+  headwordId,
+  tag,
+  count: 0,
+  lemmaCount: 0,
+  isRegular: false,
+  rank: 0,
+  lemma: null,
+  backoff: 0,
+  pairs: null,
+});
+
+/** How much likelier, in nats, the second reading is after the first than their tags suggest. */
+export function pairBonus(first, second) {
+  if (!first.rank || !second.rank) return 0;
+  const isFirstRarer = first.rank > second.rank;
+  const { pairs } = isFirstRarer ? first : second;
+  const wanted = pairCode(isFirstRarer ? second.rank : first.rank, !isFirstRarer);
+  let low = 0;
+  let high = pairs.length / PAIR_BYTES;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    const at = middle * PAIR_BYTES;
+    const code = (pairs[at] << 16) | (pairs[at + 1] << 8) | pairs[at + 2];
+    if (code === wanted) return pairs[at + 3] / STEPS_PER_NAT;
+    if (code < wanted) low = middle + 1;
+    else high = middle;
+  }
+  return 0;
+}
+
+export function packStemEntries(entries) {
+  const bytes = [];
+  for (const { headwordId, tag, endingSet, lemmaCount } of entries) {
+    for (const number of [headwordId, tag, endingSet, lemmaCount]) pushNumber(bytes, number);
+  }
+  return Uint8Array.from(bytes);
+}
+
+export function unpackStemEntries(bytes) {
+  const reader = readerOf(bytes);
+  const { next } = reader;
+  const entries = [];
+  while (reader.offset < bytes.length) {
+    entries.push({ headwordId: next(), tag: next(), endingSet: next(), lemmaCount: next() });
+  }
+  return entries;
+}

@@ -1,0 +1,108 @@
+// Runs the declension and conjugation engines over every headword, and keeps their forms as stems
+// with shared sets of endings.
+import { CASES, NUMBERS } from '../../../sanskrit/features.js';
+import { joinWithRetroflexion } from '../../../sanskrit/internalSandhi.js';
+import { pausaForms, withClassNasals } from '../../../sanskrit/sandhi/pausa.js';
+import { packTag } from '../../../sanskrit/tags.js';
+import { createEndingSets } from './endingSets.js';
+
+// Declension looks no further back than this, but for an r or ṣ that makes a later n retroflex.
+const SOUNDS_BEFORE_TAIL = 2;
+const PRESENT_SYSTEM = ['present', 'imperative', 'optative'];
+
+// The starter content has no counts, only their scores: 0 to 100 on a log scale up to about this.
+const HIGHEST_COUNT = 200000;
+const countOf = ({ count, frequency }) =>
+  count || Math.round(HIGHEST_COUNT ** (frequency / 100) - 1);
+
+const isWord = (key) => /^[a-zA-Z]+$/.test(key);
+
+/** The engine writes a final r as visarga; the index keeps it (pitar, dvār). */
+function indexedForm(form, stem) {
+  const withR = `${stem.slice(0, -1)}${stem.endsWith('f') ? 'a' : ''}r`;
+  const endsInR = /[fr]$/.test(stem) && form === `${withR.slice(0, -1)}H`;
+  return pausaForms(endsInR ? withR : form)[0];
+}
+
+function declinedForms(declension, stem, paradigm) {
+  const { gender } = declension.paradigms[paradigm];
+  const cells = declension.decline(stem, paradigm).flatMap((row, caseIndex) =>
+    row.flatMap((forms, numberIndex) => {
+      const tag = packTag({ case: CASES[caseIndex], number: NUMBERS[numberIndex], gender });
+      return forms.map((form) => [form, tag]);
+    }),
+  );
+  const members = declension.compoundForms(stem, paradigm);
+  return [...cells, ...members.map((form) => [form, packTag({ compound: true })])]
+    .filter(([form]) => form)
+    .map(([form, tag]) => [indexedForm(form, stem), tag]);
+}
+
+/** Declines one stem of each shape, and reuses its endings for all the stems that end alike. */
+function createDecliner(declension, endingSets) {
+  const byShape = new Map();
+  return ({ stem, paradigm }) => {
+    const { tail } = declension.paradigms[paradigm].tails.find(({ tail }) => stem.endsWith(tail));
+    const headLength = Math.max(0, stem.length - tail.length - SOUNDS_BEFORE_TAIL);
+    const head = stem.slice(0, headLength);
+    const shape = `${paradigm} ${stem.slice(headLength)} ${joinWithRetroflexion(head, 'ana').slice(-2)}`;
+    if (!byShape.has(shape)) {
+      const factors = endingSets.factor(declinedForms(declension, stem, paradigm));
+      byShape.set(
+        shape,
+        factors.map((item) => ({ ...item, stem: item.stem.slice(headLength) })),
+      );
+    }
+    const indexedHead = withClassNasals(stem).slice(0, headLength);
+    return byShape.get(shape).map((item) => ({ ...item, stem: indexedHead + item.stem }));
+  };
+}
+
+const tags = new Map();
+const tagOf = (features) =>
+  tags.get(features) ?? tags.set(features, packTag(features)).get(features);
+
+/** The forms of one family share a stem: gacch-, agacch-, gamiṣy-. */
+function familyOf({ tense, voice, verbForm, derivation }) {
+  const system = PRESENT_SYSTEM.includes(tense) ? 'present' : (verbForm ?? tense);
+  return `${system} ${derivation} ${voice === 'passive'}`;
+}
+
+/** { stems: [{ key, headwordId, tag, endingSet, lemmaCount }], endingSets: [Map of ending to tags] } */
+export function collectStems(headwords, verbs, declension) {
+  const endingSets = createEndingSets();
+  const decline = createDecliner(declension, endingSets);
+  const stems = [];
+
+  function add(headword, tag, factors) {
+    const lemmaCount = countOf(headword);
+    for (const [key, group] of Map.groupBy(factors, ({ stem }) => stem)) {
+      const ids = [...new Set(group.map(({ endingSet }) => endingSet))];
+      const endingSet = ids.reduce((first, second) => endingSets.union(first, second));
+      stems.push({ key, headwordId: headword.id, tag, endingSet, lemmaCount });
+    }
+  }
+
+  for (const headword of headwords) {
+    const { key, pos } = headword;
+    if (!isWord(key) || pos === 'verb') continue;
+    const declined = declension.stemsOf(headword);
+    const asItIs = () => endingSets.factor([[pausaForms(key)[0], 0]]);
+    add(headword, packTag({ pos }), declined.length > 0 ? declined.flatMap(decline) : asItIs());
+  }
+
+  const byId = new Map(headwords.map((headword) => [headword.id, headword]));
+  const verbTag = packTag({ pos: 'verb' });
+  for (const { headwordId, forms, participles } of verbs) {
+    const headword = byId.get(headwordId);
+    const families = Map.groupBy(forms, ({ features }) => familyOf(features));
+    const factors = [...families.values()].flatMap((family) =>
+      endingSets.factor(family.map(({ form, features }) => [pausaForms(form)[0], tagOf(features)])),
+    );
+    add(headword, verbTag, factors);
+    for (const [tag, group] of Map.groupBy(participles, ({ features }) => tagOf(features))) {
+      add(headword, verbTag | tag, group.flatMap(decline));
+    }
+  }
+  return { stems, endingSets: endingSets.sets };
+}

@@ -1,0 +1,38 @@
+// The forms that the corpus has, the automaton of all forms, and what the analyzer knows of neighbours.
+import { packReadings } from '../../../services/forms/records.js';
+import { ATTESTED_FORM_SCHEMA } from '../../../storage/schema/forms.js';
+import { attestedReadings } from '../forms/attested.js';
+import { buildAutomaton } from '../forms/buildAutomaton.js';
+import { learnNeighbours } from '../forms/neighbours.js';
+import { summariesOf } from '../forms/summaries.js';
+
+export const needs = ['corpus', 'corpus-forms', 'headwords', 'stems'];
+
+function writeModel(tables, parts) {
+  const rowOf = ([name, array]) => ({ name, data: new Uint8Array(array.buffer) });
+  tables.insert('analyzer_model', Object.entries(parts).map(rowOf));
+}
+
+/** Writes all that comes from the running text, which can then be let go. */
+function learnFromCorpus({ resultOf, tables }, headwords, stems) {
+  const corpus = resultOf('corpus');
+  const attested = attestedReadings(corpus, resultOf('corpus-forms'), headwords, stems);
+  const { classTags, affinities } = learnNeighbours(corpus, attested);
+  writeModel(tables, { classTags: Int32Array.from(classTags), affinities });
+  const byForm = Map.groupBy(attested.readings, ({ form }) => form);
+  tables.insert(
+    'attested_form',
+    [...byForm.keys()].sort().map((key) => ({ key, readings: packReadings(byForm.get(key)) })),
+  );
+  return summariesOf(corpus, attested);
+}
+
+function build(stage, learn) {
+  const [headwords, stems] = [stage.resultOf('headwords'), stage.resultOf('stems')];
+  stage.tables.create(ATTESTED_FORM_SCHEMA);
+  const summaries = learn(stage, headwords, stems);
+  writeModel(stage.tables, { automaton: buildAutomaton(stems, headwords.headwords, summaries) });
+}
+
+export const run = (stage) => build(stage, learnFromCorpus);
+export const runStarter = (stage) => build(stage, () => new Map());
