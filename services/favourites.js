@@ -1,8 +1,11 @@
 export function createFavourites({ user }) {
   return {
     /** Newest first. The key is kept so that a favourite can be named even if its headword is gone. */
-    list: () =>
-      user.all('SELECT headword_id AS headwordId, key FROM favourite ORDER BY created_at DESC'),
+    list: (limit = -1) =>
+      user.all(
+        'SELECT headword_id AS headwordId, key FROM favourite ORDER BY created_at DESC LIMIT ?',
+        [limit],
+      ),
 
     has: async (headwordId) =>
       Boolean(await user.get('SELECT 1 FROM favourite WHERE headword_id = ?', [headwordId])),

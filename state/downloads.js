@@ -12,6 +12,8 @@ import { packFiles } from '../storage/packFiles';
 import { saved } from './toast.js';
 import { useLoaded } from './useLoaded.js';
 
+export { contentBytes } from '../storage/bundledContent.js';
+
 /** Each pack's state, by its id. */
 const usePacks = create(() => ({}));
 

@@ -26,5 +26,7 @@ export async function claimStorage(open, { onWait }) {
   const timer = setTimeout(onWait, PATIENCE_MS);
   await ownership;
   clearTimeout(timer);
+  // Asks the browser not to evict the user's records when the disk fills.
+  navigator.storage.persist();
   return openWhenFree(open, RETRIES);
 }

@@ -1,7 +1,7 @@
 import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
 import { createDatabase } from './database.js';
 
-/** For databases that can be made again. app.config.js keeps this folder out of iOS backups. */
+/** For databases that can be made again. See tools/withoutContentBackup.cjs. */
 export const REPLACEABLE_FOLDER = `${defaultDatabaseDirectory}/replaceable`;
 
 export async function openExpoDatabase(name, folder) {

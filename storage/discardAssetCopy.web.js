@@ -1,0 +1,2 @@
+/** A browser manages its own cache. */
+export const discardAssetCopy = () => {};
