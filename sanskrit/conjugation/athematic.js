@@ -55,7 +55,9 @@ function joinEnding(stem, ending) {
 function stemFor(stems, ending, isStrong) {
   if (VOWEL.test(ending[0])) return isStrong ? stems.strongV : stems.weakV;
   if (isStrong) return stems.strong;
-  return /^[yvm]/.test(ending) ? (stems.weakY ?? stems.weak) : stems.weak;
+  return (
+    (ending[0] === 'y' && stems.weakY) || (/^[yvm]/.test(ending) && stems.weakYVM) || stems.weak
+  );
 }
 
 function formOf(stems, tense, marked) {

@@ -1,5 +1,6 @@
 // The stems of the athematic presents (classes 2, 3, 5, 7, 8, 9): `strong`, `weak`, and where they
-// differ from these, `strongV` and `weakV` before a vowel. `except` replaces single regular forms.
+// differ from these, `strongV` and `weakV` before a vowel, `weakY` before y, and `weakYVM` before
+// y, v and m. `except` replaces single regular forms.
 import { joinWithRetroflexion } from '../internalSandhi.js';
 import { augmented } from './endings.js';
 import { beforeVowel, guna } from './stems.js';
@@ -32,7 +33,7 @@ const IRREGULAR = {
     strong: 'han',
     weak: 'ha',
     weakV: 'Gn',
-    weakY: 'han',
+    weakYVM: 'han',
     except: { hahi: 'jahi', hansi: 'haMsi' },
   },
   'brU 2': { strong: 'bravI', strongV: 'brav', weak: 'brU' },
@@ -58,7 +59,7 @@ const IRREGULAR = {
     strongV: 'mArj',
     weak: 'mfz',
     weakV: 'mfj',
-    weakY: 'mfj',
+    weakYVM: 'mfj',
     except: { mArzmi: 'mArjmi' },
   },
   'jAgf 2': { strong: 'jAgar', weak: 'jAgf', isReduplicated: true },
@@ -68,13 +69,12 @@ const IRREGULAR = {
   'Svas 2': withI('Svas'),
   'an 2': withI('an'),
   'dA 3': { strong: 'dadA', weak: 'dad', except: { dadDi: 'dehi' } },
-  'DA 3': { strong: 'daDA', weak: 'Dad', weakV: 'daD', weakY: 'daD', except: { DadDi: 'Dehi' } },
+  'DA 3': { strong: 'daDA', weak: 'Dad', weakV: 'daD', weakYVM: 'daD', except: { DadDi: 'Dehi' } },
   'hA 3': {
     strong: 'jahA',
     weak: 'jahI',
     weakV: 'jah',
     weakY: 'jah',
-    except: { jahvaH: 'jahIvaH', jahmaH: 'jahImaH', ajahva: 'ajahIva', ajahma: 'ajahIma' },
   },
   'mA 3': { strong: 'mimA', weak: 'mimI', weakV: 'mim' },
   'hu 3': { strong: 'juho', weak: 'juhu', weakV: 'juhv', except: { juhuhi: 'juhuDi' } },
@@ -82,7 +82,13 @@ const IRREGULAR = {
   'Bf 3': { strong: 'biBar', weak: 'biBf' },
   'pF 3': { strong: 'pipar', weak: 'pipf' },
   'Sru 5': { strong: 'SfRo', weak: 'SfRu', weakV: 'SfRv', except: { SfRuhi: 'SfRu' } },
-  'kf 8': { strong: 'karo', weak: 'kuru', weakV: 'kurv', weakY: 'kur', except: { kuruhi: 'kuru' } },
+  'kf 8': {
+    strong: 'karo',
+    weak: 'kuru',
+    weakV: 'kurv',
+    weakYVM: 'kur',
+    except: { kuruhi: 'kuru' },
+  },
 };
 
 const CLASS_9_BASES = {

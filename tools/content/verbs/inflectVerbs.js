@@ -51,7 +51,9 @@ function rootInflections(parts, hasTables) {
     ...parts.athematicClasses.flatMap((verbClass) => fromAthematicClass(verbClass, parts)),
     ...parts.futureStems.flatMap((stem) => voices.flatMap((voice) => futureSystem(stem, voice))),
     ...(voices.includes('middle') ? parts.perfectStems.flatMap(middlePerfect) : []),
-    ...parts.derivedStems.flatMap((stem) => derivedVerb(stem, voices)),
+    ...parts.derivedStems.flatMap((stem) =>
+      derivedVerb(stem, stem.endsWith('aya') ? BOTH_VOICES : voices),
+    ),
     ...derivedAs(
       'causative',
       parts.causativeStems.flatMap((stem) => derivedVerb(stem, BOTH_VOICES)),
