@@ -12,6 +12,7 @@ export default {
     noArticle: 'None of the dictionaries has an article on this word',
     russian: 'In Russian',
     abridged: 'abridged',
+    unfold: 'Show all forms',
     noExplanation: 'The dictionary’s own list does not explain this abbreviation.',
     noTarget: 'That word has no entry of its own.',
     usage: {
@@ -37,6 +38,7 @@ export default {
     noArticle: 'Ни в одном из словарей нет статьи об этом слове',
     russian: 'По-русски',
     abridged: 'сокращённо',
+    unfold: 'Показать все формы',
     noExplanation: 'В списке сокращений словаря оно не раскрыто.',
     noTarget: 'У этого слова нет отдельной статьи.',
     usage: {

@@ -30,7 +30,9 @@ export default function TokenAnalysis({ token, onOpenEntry }) {
     <View style={styles.token}>
       {!isPlainWord && (
         <View role="radiogroup" aria-label={strings.analyzer.splits} style={shared.wrap}>
-          <AppText face="bold" style={shared.shrink}>{`${spell(token.key)} =`}</AppText>
+          <AppText face="bold" style={styles.surface}>
+            {spell(token.key)}
+          </AppText>
           {splits.map((split, index) => (
             <Tile
               key={index}
@@ -49,4 +51,4 @@ export default function TokenAnalysis({ token, onOpenEntry }) {
   );
 }
 
-const styles = StyleSheet.create({ token: { gap: space.small } });
+const styles = StyleSheet.create({ token: { gap: space.small }, surface: { width: '100%' } });

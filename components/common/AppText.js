@@ -1,9 +1,9 @@
 import { useFontFactor } from '../../state/settings.js';
 import { CHROME_SCALE_LIMIT, colors, textSizes } from '../../theme.js';
-import Span, { hasDevanagari } from './Span.js';
+import Span, { FontSizeContext, hasDevanagari } from './Span.js';
 
 // Devanagari needs room above and below for its marks.
-const LINE_HEIGHT = { latin: 1.4, devanagari: 1.65 };
+const LINE_HEIGHT = { latin: 1.4, devanagari: 1.7 };
 
 /**
  * A block of text at the user's font size. `tall` makes room for Devanagari inside nested spans;
@@ -21,11 +21,13 @@ export default function AppText({
   const fontSize = textSizes[size] * (chrome ? Math.min(factor, CHROME_SCALE_LIMIT) : factor);
   const spacing = LINE_HEIGHT[tall || hasDevanagari(spanProps.children) ? 'devanagari' : 'latin'];
   return (
-    <Span
-      color={color}
-      style={[{ fontSize, lineHeight: Math.round(fontSize * spacing) }, style]}
-      maxFontSizeMultiplier={chrome ? CHROME_SCALE_LIMIT : undefined}
-      {...spanProps}
-    />
+    <FontSizeContext value={fontSize}>
+      <Span
+        color={color}
+        style={[{ fontSize, lineHeight: Math.round(fontSize * spacing) }, style]}
+        maxFontSizeMultiplier={chrome ? CHROME_SCALE_LIMIT : undefined}
+        {...spanProps}
+      />
+    </FontSizeContext>
   );
 }

@@ -1,33 +1,42 @@
-import { Children } from 'react';
+import { Children, createContext, useContext } from 'react';
 import { Text } from 'react-native';
-import { fonts } from '../../theme.js';
+import { fonts, textSizes } from '../../theme.js';
 
+// At one size, Devanagari looks smaller than Montserrat.
+const DEVANAGARI_ENLARGEMENT = 1.14;
 const DEVANAGARI = /[\u0900-\u097f]/;
 const DEVANAGARI_RUN = /([\u0900-\u097f](?:[\u0900-\u097f\u200c\u200d .]*[\u0900-\u097f.])?)/;
 
 export const hasDevanagari = (children) =>
   Children.toArray(children).some((child) => typeof child === 'string' && DEVANAGARI.test(child));
 
+/** The size of the enclosing AppText. */
+export const FontSizeContext = createContext(textSizes.body);
+
 // Neither font has the other's letters, so each run of Devanagari names its own.
-function inScriptRuns(child, fontFamily) {
+function DevanagariRun({ face, children }) {
+  const fontSize = useContext(FontSizeContext) * DEVANAGARI_ENLARGEMENT;
+  return <Text style={{ fontFamily: fonts[face].devanagari, fontSize }}>{children}</Text>;
+}
+
+function inScriptRuns(child, face) {
   if (typeof child !== 'string' || !DEVANAGARI.test(child)) return child;
   return child.split(DEVANAGARI_RUN).map((run, index) =>
     index % 2 === 0 ? (
       run
     ) : (
-      <Text key={index} style={{ fontFamily }}>
+      <DevanagariRun key={index} face={face}>
         {run}
-      </Text>
+      </DevanagariRun>
     ),
   );
 }
 
 /** Text inside an AppText, in its own face ('regular', 'italic' or 'bold') and colour. */
 export default function Span({ face = 'regular', color, style, children, ...textProps }) {
-  const { latin, devanagari } = fonts[face];
   return (
-    <Text style={[{ fontFamily: latin }, color && { color }, style]} {...textProps}>
-      {Children.map(children, (child) => inScriptRuns(child, devanagari))}
+    <Text style={[{ fontFamily: fonts[face].latin }, color && { color }, style]} {...textProps}>
+      {Children.map(children, (child) => inScriptRuns(child, face))}
     </Text>
   );
 }

@@ -47,6 +47,7 @@ export default function Article({ article, head, onOpenEntry }) {
     <>
       <FlatList
         data={lines}
+        keyExtractor={(_, index) => `${article.dictionary} ${index}`}
         renderItem={({ item }) => <Sense {...item} onPressSpan={onPressSpan} />}
         ListHeaderComponent={
           <View>

@@ -1,9 +1,11 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFontFactor } from '../../state/settings.js';
+import { strings } from '../../strings/index.js';
 import { colors, radius, space, textSizes } from '../../theme.js';
 import AppText from '../common/AppText.js';
 import Span, { hasDevanagari } from '../common/Span.js';
+import Touchable from '../common/Touchable.js';
 
 const LOOKS = {
   sanskrit: { face: 'italic', color: colors.accentSmall },
@@ -16,8 +18,21 @@ const LOOKS = {
 };
 const TAPPABLE = ['link', 'grammar', 'abbreviation', 'citation'];
 
+const FOLD = { fromSpans: 60, toSpans: 14, proseShare: 0.25 };
+
+const lettersIn = (spans) =>
+  spans.reduce((sum, { text }) => sum + text.replace(/[^a-z]/gi, '').length, 0);
+
+/** A verb's opening list of forms can fill screens before its first meaning. */
+const isListOfForms = (spans) =>
+  spans.length > FOLD.fromSpans &&
+  lettersIn(spans.filter(({ type }) => type === 'text')) < lettersIn(spans) * FOLD.proseShare;
+
 /** One line of an article. Consecutive senses join into one cream card. */
 function Sense({ spans, homonym, opensCard, closesCard, onPressSpan }) {
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const isFolded = opensCard && !closesCard && !isUnfolded && isListOfForms(spans);
+  const shown = isFolded ? spans.slice(0, FOLD.toSpans) : spans;
   const quiet = { fontSize: textSizes.small * useFontFactor() };
   return (
     <View
@@ -27,7 +42,7 @@ function Sense({ spans, homonym, opensCard, closesCard, onPressSpan }) {
       {!opensCard && <View style={styles.rule} />}
       <AppText selectable tall={hasDevanagari(spans.map(({ text }) => text))}>
         {Boolean(homonym) && <Span {...LOOKS.strong}>{`${homonym}. `}</Span>}
-        {spans.map((span, index) =>
+        {shown.map((span, index) =>
           span.type === 'text' ? (
             span.text
           ) : (
@@ -44,7 +59,15 @@ function Sense({ spans, homonym, opensCard, closesCard, onPressSpan }) {
             </Span>
           ),
         )}
+        {isFolded && '…'}
       </AppText>
+      {isFolded && (
+        <Touchable onPress={() => setIsUnfolded(true)}>
+          <AppText size="small" face="bold" color={colors.navy}>
+            {strings.entry.unfold}
+          </AppText>
+        </Touchable>
+      )}
     </View>
   );
 }
