@@ -1,0 +1,66 @@
+// Small packs of made-up rows, laid out as the content build lays out real ones.
+import { hash } from 'node:crypto';
+import { mkdtempSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { ARTICLE_SCHEMA } from '../../../storage/schema/articles.js';
+import { PICTURE_SCHEMA } from '../../../storage/schema/pictures.js';
+import { openTableWriter } from '../../../tools/content/pipeline/tableWriter.js';
+
+const SCRATCH = mkdtempSync(path.join(os.tmpdir(), 'sanskrit-downloads-'));
+process.on('exit', () => rmSync(SCRATCH, { recursive: true, force: true }));
+
+export const scratchFolder = () => mkdtempSync(path.join(SCRATCH, 'folder-'));
+
+export const PUBLISHED = scratchFolder();
+
+/** Ids are as large as real ones. */
+export const headwordId = (index) => 2 ** 40 + index * 7;
+
+function publish(id, rowCount, fill) {
+  const draft = path.join(PUBLISHED, id);
+  const writer = openTableWriter(draft);
+  fill(writer);
+  writer.close();
+  const bytes = readFileSync(draft);
+  const head = { sizeBytes: bytes.length, sha256: hash('sha256', bytes) };
+  const remotePath = `${id}-${head.sha256.slice(0, 12)}.pack`;
+  renameSync(draft, path.join(PUBLISHED, remotePath));
+  writeFileSync(path.join(PUBLISHED, `${remotePath}.json`), JSON.stringify(head));
+  return { id, remotePath, bytes, rowCount, ...head };
+}
+
+const rows = (length, rowOf) =>
+  Array.from({ length }, (_, index) => ({ headword_id: headwordId(index), ...rowOf(index) }));
+
+function writeArticles(writer, count, word, width) {
+  writer.create(ARTICLE_SCHEMA);
+  writer.insert(
+    'article',
+    rows(count, (index) => ({ body: `${word} ${index}`.padEnd(width) })),
+  );
+}
+
+// Larger than SQLite's cache, an import's batch and a phone's range.
+export const APTE = publish('apte', 2500, (writer) => writeArticles(writer, 2500, 'apte', 3500));
+
+export const REVISED_APTE = publish('apte', 10, (writer) =>
+  writeArticles(writer, 10, 'revised', 0),
+);
+
+export const FRIS = publish('fris', 40, (writer) => {
+  writeArticles(writer, 20, 'fris', 0);
+  writer.create('CREATE TABLE gloss (headword_id INTEGER PRIMARY KEY, russian TEXT NOT NULL)');
+  writer.insert(
+    'gloss',
+    rows(20, (index) => ({ russian: `слово ${index}` })),
+  );
+});
+
+export const PICTURES = publish('illustrations-1', 9, (writer) => {
+  writer.create(PICTURE_SCHEMA);
+  writer.insert(
+    'picture',
+    [...'ihgfedcba'].map((id) => ({ id, jpeg: Uint8Array.of(0xff, 0xd8, id.charCodeAt(0)) })),
+  );
+});
