@@ -9,6 +9,9 @@ const PARAGRAPH_BASE = 500;
 export const sectionIdOf = (textId, book, number) =>
   ((TEXT_IDS.indexOf(textId) + 1) * 100 + book) * 1000 + number;
 
+/** The least and the greatest id that a section of a text can have. */
+export const sectionRangeOf = (textId) => [sectionIdOf(textId, 0, 0), sectionIdOf(textId, 99, 999)];
+
 /** The id of the passage that begins at a verse. Verse 0 stands for the section's beginning. */
 export const verseId = (sectionId, verse = 0) => sectionId * 1000 + verse;
 
@@ -19,11 +22,19 @@ export const sectionIdOfPassage = (passageId) => Math.floor(passageId / 1000);
 export const placeOfSection = (sectionId) => ({
   textId: TEXT_IDS[Math.floor(sectionId / 100_000) - 1],
   book: Math.floor(sectionId / 1000) % 100,
-  section: sectionId % 1000,
+  number: sectionId % 1000,
 });
 
-/** { textId, book, section, number }, where `number` is a verse or one of Dutt's paragraphs. */
-export const placeOfPassage = (passageId) => ({
-  ...placeOfSection(sectionIdOfPassage(passageId)),
-  number: passageId % PARAGRAPH_BASE,
-});
+export const placeOfPassage = (passageId) => placeOfSection(sectionIdOfPassage(passageId));
+
+/** '2' for a chapter of the Gita, '1.29' for a sarga. */
+export function sectionReferenceOf(sectionId) {
+  const { book, number } = placeOfSection(sectionId);
+  return book ? `${book}.${number}` : String(number);
+}
+
+/** '2.13' for a verse or one of Dutt's paragraphs, '1.29.7–9' for a run of verses. */
+export function referenceOf(passageId, lastId = passageId) {
+  const numbers = [...new Set([passageId, lastId])].map((id) => id % PARAGRAPH_BASE);
+  return `${sectionReferenceOf(sectionIdOfPassage(passageId))}.${numbers.join('–')}`;
+}
