@@ -51,6 +51,11 @@ export const POPULAR_RULES = [
   [/dd(?!D)/g, ['dD']],
 ];
 
+/** The short a that Hindi drops inside a word: "bhagwan", "devnagari". */
+export const DROPPED_A_RULES = [
+  [/(?<=[aeiouEO])[^aeiouEO](?=[^aeiouEOh]h?[aeiouEO])/g, ([sound]) => [`${sound}a`]],
+];
+
 /** Letters that read as one sound, where the word has two. */
 export const HIATUS_RULES = [
   [/E/g, ['ai']],
@@ -60,9 +65,11 @@ export const HIATUS_RULES = [
 
 /** How the end of an inflected word changes in running text. */
 export const FINAL_SOUND_RULES = [
-  [/[srSz]$/g, ['H']],
+  [/[sS]$/g, ['H']],
+  [/([iIuUeEoO])r$/g, ([, vowel]) => [`${vowel}H`]],
   [/o$/g, ['aH']],
   [/d$/g, ['t']],
+  [/g$/g, ['k']],
 ];
 
 const unmarked = (groups) => new Map(groups.split(' ').map((sounds) => [sounds[0], sounds]));

@@ -51,10 +51,12 @@ export function followLattice(lattice, childOf) {
   return reached;
 }
 
-export const latticeSpells = (lattice, key) =>
-  followLattice(lattice, (at, sound) => (key[at] === sound ? at + 1 : 0))
-    .pop()
-    .has(key.length);
+/** How a lattice spells one key: 'literal', 'variant', or null if it does not. */
+export function spellingOf(lattice, key) {
+  const ends = followLattice(lattice, (at, sound) => (key[at] === sound ? at + 1 : 0)).pop();
+  if (!ends.has(key.length)) return null;
+  return ends.get(key.length) ? 'variant' : 'literal';
+}
 
 /** Up to `limit` spellings that differ once written by `write`, those with fewest changes first. */
 export function listSpellings({ steps }, limit, write) {

@@ -1,10 +1,16 @@
 // Works out what a query may mean, before anything is looked up.
 import { cleanText, cleanTextToKey, keyToPlain, scriptOf } from '../../sanskrit/normalise.js';
 import { keysInAsciiSchemes } from '../../sanskrit/romanisations.js';
-import { HIATUS_RULES, ORTHOGRAPHIC_RULES, POPULAR_RULES } from '../../sanskrit/spellingRules.js';
+import {
+  DROPPED_A_RULES,
+  HIATUS_RULES,
+  ORTHOGRAPHIC_RULES,
+  POPULAR_RULES,
+} from '../../sanskrit/spellingRules.js';
 
 export const MAX_QUERY_LENGTH = 64;
-const TWO_EDITS_FROM = 6;
+
+const editsAllowed = (text) => (text.length < 6 ? 1 : 2);
 
 const EXACT = { isLoose: false, variantRules: ORTHOGRAPHIC_RULES };
 const BY_EAR = {
@@ -12,6 +18,8 @@ const BY_EAR = {
   variantRules: [...POPULAR_RULES, ...ORTHOGRAPHIC_RULES],
   literalRules: HIATUS_RULES,
 };
+
+const BY_HINDI_EAR = { ...BY_EAR, variantRules: [...BY_EAR.variantRules, ...DROPPED_A_RULES] };
 
 // The likeliest plain IAST for a popular spelling, so that a typo in one is still a close match.
 const RESPELLINGS = { sh: 's', chh: 'ch', ch: 'c', aa: 'a', ee: 'i', oo: 'u', ou: 'au', gy: 'jn' };
@@ -22,12 +30,16 @@ const respell = (plain) =>
 
 /** What close matches are measured from: { text, alphabet, maxEdits }. */
 function typoTargets({ text: input, script, typed, key, schemeKeys }) {
-  const maxEdits = typed.length < TWO_EDITS_FROM ? 1 : 2;
+  const maxEdits = editsAllowed(typed);
   if (script === 'devanagari' || script === 'iast') {
     // Cleaning mends stray Devanagari signs, which may have been the typo.
     const unmended = script === 'devanagari' ? input.replace(/[^\u0900-\u0963]/g, '') : typed;
     return [
-      ...[...new Set([typed, unmended])].map((text) => ({ text, alphabet: script, maxEdits })),
+      ...[...new Set([typed, unmended])].map((text) => ({
+        text,
+        alphabet: script,
+        maxEdits: editsAllowed(text),
+      })),
       { text: key, alphabet: 'sounds', maxEdits },
     ];
   }
@@ -41,13 +53,13 @@ function typoTargets({ text: input, script, typed, key, schemeKeys }) {
   return targets;
 }
 
-/** A diacritic or a last virāma may have been left out, and a last colon may be only a colon. */
+/** A diacritic, an a or a last virāma may have been left out, and a last colon may be only a colon. */
 function fallbackReadings(script, text, key) {
   const keys = [];
-  if (script === 'iast') keys.push(key);
-  if (script === 'devanagari' && key.endsWith('a')) keys.push(key.slice(0, -1));
+  if (script !== 'devanagari') keys.push(key);
+  else if (key.endsWith('a')) keys.push(key.slice(0, -1));
   if (text.endsWith(':') && key.endsWith('H')) keys.push(key.slice(0, -1));
-  const rules = script === 'devanagari' ? EXACT : BY_EAR;
+  const rules = script === 'devanagari' ? EXACT : BY_HINDI_EAR;
   return keys.filter(Boolean).map((other) => ({ ...rules, key: other, isVariant: true }));
 }
 

@@ -28,7 +28,7 @@ function searchOver(words, { forms = {}, installed = ['mw'], failures = 0 } = {}
     volumes: { installedIds: () => installed },
     headwords: { byIds: async (ids) => new Map(ids.map((id) => [id, headword(list[id - 1])])) },
     forms: { lookup, lookupPlain: lookup },
-    analyzer: { analyze: async () => ({ tokens: [] }), canSplit: async () => false },
+    analyzer: { canSplit: async () => false },
   });
 }
 
