@@ -14,7 +14,11 @@ const TONES = {
 export default function Button({ label, icon, tone = 'primary', style, ...touchableProps }) {
   const { ground, ink } = TONES[touchableProps.disabled ? 'disabled' : tone];
   return (
-    <Touchable style={[styles.button, { backgroundColor: ground }, style]} {...touchableProps}>
+    <Touchable
+      aria-label={label}
+      style={[styles.button, { backgroundColor: ground }, style]}
+      {...touchableProps}
+    >
       {icon && <Icon name={icon} size={20} color={ink} />}
       <AppText face="bold" color={ink} style={[shared.shrink, shared.centredText]}>
         {label}

@@ -22,6 +22,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
             <Touchable
               key={route.key}
               role="tab"
+              aria-label={title}
               aria-selected={isCurrent}
               onPress={() => open(route, isCurrent)}
               style={[styles.tab, isCurrent && styles.current]}
