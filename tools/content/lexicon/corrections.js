@@ -30,29 +30,3 @@ export const readLemmaExceptions = () =>
       headword === '-' ? null : { key: iastToKey(headword), ...(label && parseLabel(label)) },
     ]),
   );
-
-/** Words (see words.js) for the phrases that the dictionary explains inside another entry. */
-export function phrasesIn(records) {
-  return readTable('phrases.tsv').map(({ word, label, entry, sense, senses }) => {
-    const entryKey = iastToKey(entry);
-    const isSense = (text) => text.includes(sense);
-    const record = records.findIndex(
-      ({ key, paragraphs }) => key === entryKey && paragraphs.some(isSense),
-    );
-    if (record < 0) throw new Error(`The entry ${entry} has no sense with "${sense}".`);
-    const first = records[record].paragraphs.findIndex(isSense);
-    return {
-      key: iastToKey(word),
-      ...parseLabel(label),
-      senses: Array.from({ length: Number(senses) }, (_, index) => ({
-        record,
-        paragraph: first + index,
-        weight: 10,
-      })),
-      weight: 10,
-      isRoot: false,
-      isMinor: false,
-      isPointer: false,
-    };
-  });
-}

@@ -6,16 +6,19 @@ import { headwordId, shownGender } from './identity.js';
 
 /** A word's senses in runs, one for each record, the substantial ones first. */
 export function sectionsOf({ senses }) {
-  const weightOf = (run) => run.reduce((sum, { weight }) => sum + weight, 0);
+  const weightOf = (run) =>
+    run.reduce((sum, { weight, isGuest }) => sum + (isGuest ? weight / 1000 : weight), 0);
   return [...Map.groupBy(senses, ({ record }) => record).values()].sort(
     (first, second) => weightOf(second) - weightOf(first),
   );
 }
 
 export function verbOf(word, records) {
-  const openings = sectionsOf(word).map(([{ record }]) => records[record]);
-  const texts = openings.map(({ paragraphs }) => paragraphs[0]);
-  return describeVerb(openings[0].printed, texts);
+  const own = sectionsOf(word).map(([{ record }]) => records[record]);
+  return describeVerb(
+    own[0].printed,
+    own.map(({ paragraphs }) => paragraphs.join(' ; ')),
+  );
 }
 
 function feminineOf(key, ending) {

@@ -6,7 +6,6 @@ const LEAST_SHARE = 0.1;
 
 /** Adds genders that the article gives only in its prose, and sets `usualGender`. */
 export function settleGenders(word, records, { listedGenders }) {
-  if (word.pos !== 'noun') return;
   const counts = new Map();
   for (const lemma of word.lemmas.filter(({ pos }) => pos === 'noun')) {
     for (const [gender, count] of lemma.genders) addCount(counts, gender, count);

@@ -4,17 +4,18 @@ import { lemmaSpellings, looseSpelling } from './lemmaSpellings.js';
 
 // How well a word's part of speech (columns) suits the lemma's (rows). Verbs suit only verbs.
 const FIT = {
-  noun: { noun: 5, numeral: 9, adj: 6, pronoun: 4, indecl: 3, null: 4 },
+  noun: { noun: 6, numeral: 10, adj: 6, pronoun: 4, indecl: 3, null: 4 },
   adj: { adj: 10, pronoun: 11, numeral: 9, noun: 5, indecl: 4, null: 4 },
   pronoun: { pronoun: 12, adj: 10, numeral: 11, indecl: 5, noun: 4, null: 6 },
   numeral: { numeral: 12, adj: 8, noun: 7, pronoun: 7, indecl: 5, null: 5 },
   indecl: { indecl: 11, pronoun: 8, adj: 6, numeral: 5, noun: 5, null: 6 },
   verb: { verb: 10 },
 };
-const SAME_GENDER = 5;
-const POINTER_PENALTY = 2;
+const SAME_GENDER = 4;
+const POINTER_PENALTY = 1;
+const WORD_LIST_PENALTY = 1;
 const RESPELLING_PENALTY = 2.5;
-const OWN_STEM_PENALTY = 0.5;
+const OWN_STEM_PENALTY = 1;
 const DERIVED_STEM_PENALTY = 1.5;
 
 function fit(lemma, gender, word) {
@@ -23,7 +24,13 @@ function fit(lemma, gender, word) {
   const agrees =
     lemma.pos === 'noun' && word.pos === 'noun' && (!gender || word.genders.includes(gender));
   const substance = Math.log1p(word.weight ?? 1) / 3;
-  return base + (agrees ? SAME_GENDER : 0) - (word.isPointer ? POINTER_PENALTY : 0) + substance;
+  return (
+    base +
+    (agrees ? SAME_GENDER + Number(word.genders[0] === gender) : 0) -
+    (word.isPointer ? POINTER_PENALTY : 0) -
+    (word.isMinor ? WORD_LIST_PENALTY : 0) +
+    substance
+  );
 }
 
 // The corpus files a causative or desiderative under its stem, which the verb's article names.

@@ -16,6 +16,7 @@ export function readStemLists(folder) {
         .filter((label) => label !== 'mfn')
         .join(''),
     ],
+    listedLabels: labelsOf,
     listedLabel: (key) => labelsOf(key)[0] ?? (indeclinables.has(key) ? 'indecl' : null),
   };
 }

@@ -37,7 +37,7 @@ function gatherWords(records, context) {
     const senses = labelSenses(record, context);
     labelOpening(senses);
     joinSharedGenders(senses);
-    senses.forEach(({ text, word: label, hasFalseLabel }, paragraph) => {
+    senses.forEach(({ text, word: label, hasFalseLabel, otherGenders }, paragraph) => {
       const identity = headwordIdentity(label);
       if (!words.has(identity)) {
         const empty = { senses: [], weight: 0, isMinor: true, isPointer: true, isRoot: false };
@@ -52,7 +52,8 @@ function gatherWords(records, context) {
       word.isRoot ||= Boolean(label.isRoot);
       word.isPointer &&= !isMeaningful;
       word.isMinor &&= !isMeaningful || isListed;
-      if (!isListed) word.genders = [...new Set([...word.genders, ...label.genders])];
+      const given = isMeaningful && !isListed ? [...label.genders, ...otherGenders] : [];
+      word.genders = [...new Set([...word.genders, ...given])];
     });
   });
   return [...words.values()];
@@ -86,8 +87,7 @@ function labelFromElsewhere(word, { records, wordsByKey, listedLabel }) {
 
 /** Map of key to its words, the weightiest first. */
 export function readWords(records, context) {
-  const gathered = [...gatherWords(records, context), ...context.phrasesIn(records)];
-  const wordsByKey = Map.groupBy(gathered, ({ key }) => key);
+  const wordsByKey = Map.groupBy(gatherWords(records, context), ({ key }) => key);
   for (const words of wordsByKey.values()) words.sort(byWeight);
   for (const words of wordsByKey.values()) {
     const word = words.find(({ pos }) => !pos);

@@ -12,7 +12,7 @@ const LABEL = /^[^{]*\{[^}]*\}/;
 const ONLY_LABEL = /^(?:⟦[^⟧]*⟧|\{[^}]*\}|ind\.|and|or|pl\.|du\.|[ ,.])*$/;
 // These guide the eye through the printed book and say nothing without it.
 const PAGE_POINTER =
-  /^(?:⟦[^⟧]*⟧|[ ,]|&c\.?)*see (?:(?:pp?|cols?)\.|and|above|below|s\.v\.|[\d ,.])+$|similarly prefixed/;
+  /^(?:⟦[^⟧]*⟧|[ ,]|&c\.?)*see (?:(?:pp?|cols?)\.|(?:under )?√? ?⟦[^⟧]*⟧(?= , (?:p|col)\.)|and|above|below|s\.v\.|[\d ,.])+$|similarly prefixed/;
 const IDEM = /\bid\./;
 const NAME = /\bN\. of/;
 const SHARING_REACH = 12;
@@ -41,14 +41,14 @@ export function createArticleWriter({ records, names, isHeadword }) {
     return previous ? glossOf([previous], false) : '';
   }
 
-  function paragraphsOf([index, ...numbers], key) {
+  function paragraphsOf([index, ...numbers]) {
     const record = records[index];
     let isAfterName = false;
     return numbers.map((number) => {
       const paragraph = number < 0 ? ~number : number;
       let text = record.paragraphs[paragraph];
       if (number < 0) text = text.replace(FALSE_LABEL, '');
-      if (key === record.key) text = text.replace(`⟦${keyToIast(key)}⟧ {`, '{');
+      if (paragraph > 0) text = text.replace(`⟦${keyToIast(record.key)}⟧ {`, '{');
       if (record.paragraphs.length === 1 && isOnlyLabel(text)) text += ` ${sharedMeaning(index)}`;
       if (IDEM.test(text))
         text = text.replace(IDEM, () => meaningBefore(index, paragraph) || 'id.');
@@ -72,7 +72,7 @@ export function createArticleWriter({ records, names, isHeadword }) {
   return (headword, sections) => {
     const all = sections.map((section) => ({
       record: records[section[0]],
-      paragraphs: paragraphsOf(section, headword.key),
+      paragraphs: paragraphsOf(section),
       opensRecord: section[1] === 0,
     }));
     const telling = all.filter(

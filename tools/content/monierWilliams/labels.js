@@ -3,7 +3,7 @@
 import { withNumeralClass } from '../lexicon/closedClasses.js';
 import { outsideParentheses, printedToKey, withoutCitations } from './paragraph.js';
 
-const GENDER = String.raw`\{?\b(?:mfn|mf|mn|fn|[mfn])(?:\.\}?|(?= \{| [fn]\.))`;
+const GENDER = String.raw`\{?\b[mfn]{1,3}(?:\.\}?|(?= \{| [fn]\.))`;
 const GENDERS = String.raw`${GENDER}(?:(?: [.,]| or| and| rarely)* ${GENDER})*`;
 const LEAD_IN = String.raw`^(?:⟦[^⟧]*⟧|and\b|or\b|[ ,.;])*`;
 const OPENING_GENDERS = new RegExp(`${LEAD_IN}(?!f\\. of )(${GENDERS})`);
@@ -15,7 +15,9 @@ const VERB = new RegExp(
 const PARTICLE = /^[^;]{0,30}\b(?:ind\.|interj(?:ection|\.)|particle|onomat)/;
 const NESTED_WORD = /^⟦([^⟧ °-]+)⟧/;
 const NOUN_PHRASE =
-  /^(?:(?:"[^"]*" ?, )?N\. of|patr\.|(?:an?|the) (?!\d|same|first|best|most|\w+(?:th|st)\b))/;
+  /^(?:N\. of|"[^"]*" ?, (?:N\. of|\p{Lu}|an? |the )|patr\.|(?:an?|the) (?!\d|same|first|best|most|\w+(?:th|st)\b))/u;
+const OTHER_GENDER =
+  /^[^(]{0,40}\} \((?:(?!ifc)[^()⟦]){0,40}?\b(?:rarely|also|or|and|sometimes) ([mfn]{1,2})\.(?! ?⟦)/;
 const NUMBER_LABEL = /^[^a-z]*(?:[mfn]+\.\}? )(?:pl|du)\./;
 
 /** A label as the book or content/lexicon writes it: 'mfn', 'mn', 'f', 'root', 'numeral n'. */
@@ -36,9 +38,17 @@ function labelIn(outside) {
   return genders ? gendersLabel(genders) : null;
 }
 
-function openingLabel({ printed, paragraphs: [text] }, outside) {
+function openingLabel(
+  { key, printed, label: stated, paragraphs: [text] },
+  outside,
+  { listedLabels },
+) {
+  if (stated) return parseLabel(stated);
   if (text.startsWith('Root')) return parseLabel('root');
   const label = labelIn(outside);
+  // The edition often loses the end of "mf(ā)n."
+  const isCutShort = text.includes('{mf.}') && !listedLabels(key).includes('mf');
+  if (isCutShort && listedLabels(key).includes('mfn')) return parseLabel('adj');
   if (label) return label;
   if (printed.includes('√') || VERB.test(outside) || /^.{0,9}Preverb/.test(text))
     return parseLabel('verb');
@@ -81,7 +91,7 @@ const nameOf = ({ key, pos, genders }) => `${key} ${pos} ${genders}`;
  * `listedGenders(key)` gives the genders that the stem list has for a key,
  * `corpusGender(key)` the one that the corpus gives it as a noun, and
  * `correction(record, text, index)` a label that replaces the edition's.
- * A sense is { text, word, hasFalseLabel }.
+ * A sense is { text, word, hasFalseLabel, otherGenders }, the last as in "m. (rarely n.)".
  */
 export function labelSenses(record, context) {
   const { listedGenders, correction } = context;
@@ -93,7 +103,7 @@ export function labelSenses(record, context) {
     const label =
       corrected ??
       (index === 0
-        ? withNumeralClass(record.key, openingLabel(record, outside))
+        ? withNumeralClass(record.key, openingLabel(record, outside, context))
         : laterLabel(record, word, outside, context));
     let hasFalseLabel = false;
     if (label) {
@@ -118,6 +128,7 @@ export function labelSenses(record, context) {
       if (!hasFalseLabel) word = next;
       seen.add(nameOf(word));
     }
-    return { text, word, hasFalseLabel };
+    const otherGenders = word.pos === 'noun' ? [...(text.match(OTHER_GENDER)?.[1] ?? '')] : [];
+    return { text, word, hasFalseLabel, otherGenders };
   });
 }

@@ -14,6 +14,8 @@ const tidy = (raw) =>
     .replace(/\s+/g, ' ')
     .replace(/\{([mfn])\.\}(?: \{([mfn])\.\})?(?: \{([mfn])\.\})?/g, '{$1$2$3.}')
     .replace('{;}', ';')
+    .replace(/⟧ - ⟦(?=[^⟧]{1,3}⟧)/g, '-')
+    .replace(/⟧ °(?!⟦| ⟦)/g, '°⟧')
     .trim();
 
 function paragraphsOf(html) {

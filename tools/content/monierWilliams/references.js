@@ -1,6 +1,7 @@
 // Finds the headword that a cross-reference means, though the book abbreviates it.
 import { printedParts, printedToKey } from './paragraph.js';
 
+const CUT_SHORT = /^[^aAiIuUfFxeEoO]+$/;
 const POINTER = /(?:\b[Ss]ee|=|\bfor|\bof)(?: under| also)?(?: ?(?:√|\d\.?))* ?⟦([^⟧]*)⟧/;
 
 // '°man' under dharma is dharman: the ending replaces the key from one of its sounds on.
@@ -10,9 +11,24 @@ function* withEnding(key, ending) {
   }
 }
 
+// 'a-v' under vedayāna is avedayāna: the last part is the start of the key or of its last member.
+function* completed(parts, record) {
+  for (const whole of [record.key, printedParts(record.printed).at(-1) ?? '']) {
+    if (parts.length > 1 && whole.startsWith(parts.at(-1)))
+      yield parts.slice(0, -1).join('') + whole;
+  }
+}
+
 function* readings(reference, record) {
   const key = printedToKey(reference.replaceAll('°', ''));
-  if (reference.endsWith('°') || !key) return;
+  if (!key) return;
+  if (
+    reference.endsWith('°') ||
+    CUT_SHORT.test(key.slice(-printedParts(reference).at(-1).length))
+  ) {
+    yield* completed(printedParts(reference.replaceAll('°', '')), record);
+    return;
+  }
   if (reference.startsWith('°')) yield* withEnding(record.key, key);
   else if (reference.startsWith('-')) {
     const members = printedParts(record.printed);

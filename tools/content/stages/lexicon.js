@@ -6,7 +6,8 @@
 //   lemmaHeadwordOfType  the same for its lemma: the verb, for a participle
 //   sections             for each headword, its article: [record, ...paragraphs] for each record,
 //                        where ~paragraph marks one whose printed label is to be dropped
-import { phrasesIn, readLabelCorrections, readLemmaExceptions } from '../lexicon/corrections.js';
+import { readRoots, settleConjugation } from '../lexicon/conjugation.js';
+import { readLabelCorrections, readLemmaExceptions } from '../lexicon/corrections.js';
 import { sectionsOf, toHeadword, verbOf } from '../lexicon/describe.js';
 import { setFrequencies } from '../lexicon/frequency.js';
 import { settleGenders } from '../lexicon/genders.js';
@@ -19,7 +20,7 @@ import { readStemLists } from '../lexicon/stemLists.js';
 import { readWords, relabel } from '../lexicon/words.js';
 import { expectCount } from '../reading.js';
 
-export const sources = ['grammar-tables'];
+export const sources = ['grammar-tables', 'cologne'];
 export const needs = ['monier-williams', 'corpus'];
 export const files = ['lexicon'];
 
@@ -60,15 +61,21 @@ export function run({ source, resultOf }) {
     ...stemLists,
     correction: readLabelCorrections(),
     corpusGender: createGenderLookup(lemmas),
-    phrasesIn,
   });
   const words = [...wordsByKey.values()].flat();
-  for (const word of words) if (word.pos === 'verb') word.verb = verbOf(word, records);
+  const roots = readRoots(source('cologne', 'v02/mw/mw_roots.tsv'));
+  for (const word of words.filter(({ pos }) => pos === 'verb')) {
+    word.verb = verbOf(word, records);
+    word.isRoot ||= roots.has(word.key) && word.verb.preverbs.length === 0;
+  }
 
   const { ofType, ofLemma } = joinCorpus(corpus, lemmas, words);
   for (const word of words) labelFromCorpus(word, wordsByKey.get(word.key));
   const rows = [...wordsByKey.values()].flatMap(chooseRows);
-  for (const word of rows) settleGenders(word, records, stemLists);
+  for (const word of rows) {
+    if (word.isRoot) settleConjugation(word, roots.get(word.key), corpus.types);
+    if (word.pos === 'noun') settleGenders(word, records, stemLists);
+  }
   const headwords = rows.map((word) => toHeadword(word, records));
   expectCount('distinct ids', new Set(headwords.map(({ id }) => id)).size, headwords.length);
 
@@ -79,9 +86,7 @@ export function run({ source, resultOf }) {
   const sections = rows.map((word) =>
     sectionsOf(word).map((senses) => [
       senses[0].record,
-      ...senses
-        .sort((first, second) => first.paragraph - second.paragraph)
-        .map(({ paragraph, hasFalseLabel }) => (hasFalseLabel ? ~paragraph : paragraph)),
+      ...senses.map(({ paragraph, hasFalseLabel }) => (hasFalseLabel ? ~paragraph : paragraph)),
     ]),
   );
   return { headwords, headwordOfType, lemmaHeadwordOfType: idsOf(ofLemma), sections };

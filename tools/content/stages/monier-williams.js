@@ -1,9 +1,11 @@
 // Monier-Williams as a list of records in the book's order (see monierWilliams/readPage.js).
 import { readFileSync } from 'node:fs';
+import { excerptsFrom } from '../monierWilliams/excerpts.js';
 import { readPage } from '../monierWilliams/readPage.js';
 import { expectCount } from '../reading.js';
 
 export const sources = ['monier-williams'];
+export const files = ['lexicon/excerpts.tsv'];
 
 const PAGES = 317;
 
@@ -13,5 +15,5 @@ export function run({ source }) {
   ).flat();
   const paragraphs = records.flatMap((record) => record.paragraphs);
   expectCount('Monier-Williams paragraphs', paragraphs.length, 286762);
-  return { records };
+  return { records: [...records, ...excerptsFrom(records)] };
 }
