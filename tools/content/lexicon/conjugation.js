@@ -1,71 +1,68 @@
-// A root's classes and voices from the list of roots, with those that the corpus uses most first.
+// A root's classes, voices and present stems, with those that the corpus uses most first.
 import { expectCount, readTsv } from '../reading.js';
 import { addCount, commonestFirst } from './lemmas.js';
 
 const PRESENT = 'Mood=Ind|Number=Sing|Person=3|Tense=Pres';
-const VOICES = { P: 'active', Ā: 'middle' };
-const LEAST_SHARE = 0.03;
+const THIRD_SINGULAR = /[twDQ][ie]$/;
+const VOICES = { i: 'active', e: 'middle' };
+const LEAST_SHARE = 0.05;
 
-// The shape of each class's stem in the third person singular.
-const STEM_OF_CLASS = {
-  1: /[^y]a$|[aA]ya$/,
-  2: /[^a]$/,
-  3: /^[^aAiIuUf][aiu].+[^a]$/,
-  4: /[^a]ya$/,
-  5: /[nR][ou]$/,
-  6: /[^y]a$/,
-  7: /[nR][ae][^aAiIuU]$|[NYn][kt]$/,
-  8: /[nRr][ou]$/,
-  9: /[nR][AI]$/,
-  10: /aya$/,
-};
+// The shape of each class's stem in the third person singular, the most telling first.
+const STEM_SHAPES = [
+  [5, /[nR][ou]$/],
+  [8, /[nRr][ou]$/],
+  [9, /[nR][AI]$/],
+  [7, /.[nR][ae][^aAiIuU]$|[NYnM][kdz]$/],
+  [3, /^[^aAiIuUf][aiu].+(?:[^aou]|ho)$/],
+  [2, /[^a]$/],
+  [4, /[^a]ya$/],
+  [10, /aya$/],
+  [1, /a$/],
+  [6, /a$/],
+];
 
-/** Map of key to { classes, voices }, from the Cologne list of Monier-Williams roots. */
+/** Map of key to its classes, from the Cologne list of Monier-Williams roots. */
 export function readRoots(file) {
   const rows = readTsv(file, { relax_column_count: true });
   expectCount('roots', rows.length, 2113);
-  const roots = new Map();
-  for (const [key, homonyms] of Map.groupBy(rows, (row) => row.k1_slp1)) {
-    const pairs = [
-      ...homonyms
-        .map((row) => row.classes)
-        .join()
-        .matchAll(/(\d+)([PĀ])/g),
-    ];
-    const classes = pairs.map(([, number]) => Number(number)).filter(Boolean);
-    roots.set(key, { classes, voices: pairs.map(([, , voice]) => VOICES[voice]) });
-  }
-  return roots;
+  const classesIn = ({ classes = '' }) => (classes.match(/[1-9]\d?/g) ?? []).map(Number);
+  const roots = Map.groupBy(rows, (row) => row.k1_slp1);
+  return new Map(Array.from(roots, ([key, homonyms]) => [key, homonyms.flatMap(classesIn)]));
 }
 
-/** Present stems with their counts, from a root's lemmas other than its causative. */
-function attestedStems({ key, lemmas, verb }, types) {
+/** A root's usual forms of the third person singular present, other than its causative's. */
+function usualForms({ key, lemmas, verb }, types) {
   const counts = new Map();
-  const isDerived = (lemma) =>
-    lemma.key !== key && /(?:ay|[sz])$/.test(lemma.key) && !verb.classes.includes(10);
-  for (const index of lemmas.filter((lemma) => !isDerived(lemma)).flatMap((lemma) => lemma.types)) {
+  const isOwn = (lemma) =>
+    lemma.key === key || !/(?:ay|[sz])$/.test(lemma.key) || verb.classes.includes(10);
+  for (const index of lemmas.filter(isOwn).flatMap((lemma) => lemma.types)) {
     const { form, features, count } = types[index];
-    if (features === PRESENT && /t[ie]$/.test(form)) addCount(counts, form.slice(0, -2), count);
+    if (features === PRESENT && THIRD_SINGULAR.test(form)) addCount(counts, form, count);
   }
-  const stems = commonestFirst(counts);
-  return stems.filter(([, count]) => count > 1 && count >= stems[0][1] * LEAST_SHARE);
+  const forms = commonestFirst(counts);
+  return forms
+    .filter(([, count]) => count > 2 && count >= forms[0][1] * LEAST_SHARE)
+    .map(([form]) => form);
 }
 
-/** Completes `word.verb` of a root. */
+function classOf(stem, stated, listed) {
+  const fitting = STEM_SHAPES.filter(([, shape]) => shape.test(stem)).map(([number]) => number);
+  if (stem.endsWith('a'))
+    return [...stated, ...listed].find(
+      (number) =>
+        fitting.includes(number) && (number !== 1 || !fitting.includes(4) || !listed.includes(4)),
+    );
+  return fitting.find((number) => stated.includes(number) || listed.includes(number));
+}
+
+/** Completes `word.verb` of a root. `listed` are the classes of all roots of its spelling. */
 export function settleConjugation(word, listed, types) {
   const { verb } = word;
-  const classes = [...new Set([...verb.classes, ...(listed?.classes ?? [])])];
-  verb.classes = classes;
-  verb.voices = Object.values(VOICES).filter((voice) =>
-    [...verb.voices, ...(listed?.voices ?? [])].includes(voice),
-  );
-  const stems = attestedStems(word, types);
-  const usesOf = (number) =>
-    stems.reduce((sum, [stem, count]) => sum + (STEM_OF_CLASS[number].test(stem) ? count : 0), 0);
-  // The pattern of class 2 fits any athematic stem, so it gives way to a class that fits as well.
-  classes.sort(
-    (first, second) =>
-      usesOf(second) - usesOf(first) || (usesOf(first) > 0 ? (first === 2) - (second === 2) : 0),
-  );
-  verb.presentStems = [...new Set([...stems.map(([stem]) => stem), ...verb.presentStems])];
+  const forms = usualForms(word, types);
+  const stems = forms.map((form) => form.slice(0, -2));
+  const used = stems.map((stem) => classOf(stem, verb.classes, listed)).filter(Boolean);
+  const voices = [...verb.voices, ...forms.map((form) => VOICES[form.at(-1)])];
+  verb.classes = [...new Set([...used, ...verb.classes])];
+  verb.voices = Object.values(VOICES).filter((voice) => voices.includes(voice));
+  verb.presentStems = [...new Set([...stems, ...verb.presentStems])];
 }

@@ -4,17 +4,25 @@ import { printedParts } from '../monierWilliams/paragraph.js';
 import { describeVerb } from '../monierWilliams/verbs.js';
 import { headwordId, shownGender } from './identity.js';
 
+// A root that only grammarians know lends no class to the common root that is spelt like it.
+const LEAST_HOMONYM_WEIGHT = 0.25;
+
+const weightOf = (run) =>
+  run.reduce((sum, { weight, isGuest }) => sum + (isGuest ? weight / 1000 : weight), 0);
+
 /** A word's senses in runs, one for each record, the substantial ones first. */
 export function sectionsOf({ senses }) {
-  const weightOf = (run) =>
-    run.reduce((sum, { weight, isGuest }) => sum + (isGuest ? weight / 1000 : weight), 0);
   return [...Map.groupBy(senses, ({ record }) => record).values()].sort(
     (first, second) => weightOf(second) - weightOf(first),
   );
 }
 
 export function verbOf(word, records) {
-  const own = sectionsOf(word).map(([{ record }]) => records[record]);
+  const sections = sectionsOf(word);
+  const least = weightOf(sections[0]) * LEAST_HOMONYM_WEIGHT;
+  const own = sections
+    .filter((run) => weightOf(run) >= least)
+    .map(([{ record }]) => records[record]);
   return describeVerb(
     own[0].printed,
     own.map(({ paragraphs }) => paragraphs.join(' ; ')),

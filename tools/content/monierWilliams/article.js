@@ -3,7 +3,13 @@ import { keyToIast } from '../../../sanskrit/transliterate.js';
 import { createSenseWriter } from '../articles/senseWriter.js';
 import { glossOf } from './gloss.js';
 import { cleanParagraph, linesOf } from './lines.js';
-import { hasMeaning, outsideParentheses, withoutCitations } from './paragraph.js';
+import {
+  hasMeaning,
+  isFromWordLists,
+  outsideParentheses,
+  printedToKey,
+  withoutCitations,
+} from './paragraph.js';
 import { pointerTarget } from './references.js';
 import { createLineWriter } from './spans.js';
 
@@ -13,7 +19,10 @@ const ONLY_LABEL = /^(?:⟦[^⟧]*⟧|\{[^}]*\}|ind\.|and|or|pl\.|du\.|[ ,.])*$/
 // These guide the eye through the printed book and say nothing without it.
 const PAGE_POINTER =
   /^(?:⟦[^⟧]*⟧|[ ,]|&c\.?)*see (?:(?:pp?|cols?)\.|(?:under )?√? ?⟦[^⟧]*⟧(?= , (?:p|col)\.)|and|above|below|s\.v\.|[\d ,.])+$|similarly prefixed/;
-const IDEM = /\bid\./;
+const SYNONYM = /= ⟦/;
+const IDEM = /(?<!(?:fr\.|of|√) )\bid\./;
+const ADVERB = /⟦([^⟧]+)⟧(?: \))?(?: or ⟦[^⟧]+⟧)?(?: ,)? ind\.((?:[^();]|\([^()]*\))+)/g;
+const NEIGHBOUR = /(?<=(?:=|\bsee|\bfor|\bfr\.|\bcf\.) )(?:next\b(?! [a-z])|prec\.)/g;
 const NAME = /\bN\. of/;
 const SHARING_REACH = 12;
 
@@ -41,7 +50,16 @@ export function createArticleWriter({ records, names, isHeadword }) {
     return previous ? glossOf([previous], false) : '';
   }
 
-  function paragraphsOf([index, ...numbers]) {
+  // "bhṛśam ind., see bhṛśa": the meaning is in a parenthesis of the parent, under "(am) ind."
+  function adverbMeaning(record, key) {
+    for (const [, form, meaning] of record.paragraphs.join(' )').matchAll(ADVERB)) {
+      if (key.endsWith(printedToKey(form.replace('°', ''))) && hasMeaning(meaning))
+        return ` : ${meaning}`;
+    }
+    return '';
+  }
+
+  function paragraphsOf([index, ...numbers], { key, pos }) {
     const record = records[index];
     let isAfterName = false;
     return numbers.map((number) => {
@@ -50,8 +68,14 @@ export function createArticleWriter({ records, names, isHeadword }) {
       if (number < 0) text = text.replace(FALSE_LABEL, '');
       if (paragraph > 0) text = text.replace(`⟦${keyToIast(record.key)}⟧ {`, '{');
       if (record.paragraphs.length === 1 && isOnlyLabel(text)) text += ` ${sharedMeaning(index)}`;
+      if (pos === 'indecl' && paragraph > 0 && !hasMeaning(text))
+        text += adverbMeaning(record, key);
       if (IDEM.test(text))
         text = text.replace(IDEM, () => meaningBefore(index, paragraph) || 'id.');
+      text = text.replace(
+        NEIGHBOUR,
+        (word) => `⟦${keyToIast(records[index + (word === 'next' ? 1 : -1)].key)}⟧`,
+      );
       if (isAfterName && text.startsWith('of ')) text = `N. ${text}`;
       isAfterName = NAME.test(text);
       return text;
@@ -68,11 +92,11 @@ export function createArticleWriter({ records, names, isHeadword }) {
     return { homonym: record.key === key ? record.homonym : '', senses: writer.finish() };
   }
 
-  /** Returns { sections, gloss }, and `pointsTo` (a key) if the article only refers to another. */
+  /** Returns { sections, gloss }, and `pointsTo` (a key) if its main sense only refers to another. */
   return (headword, sections) => {
     const all = sections.map((section) => ({
       record: records[section[0]],
-      paragraphs: paragraphsOf(section),
+      paragraphs: paragraphsOf(section, headword),
       opensRecord: section[1] === 0,
     }));
     const telling = all.filter(
@@ -82,9 +106,16 @@ export function createArticleWriter({ records, names, isHeadword }) {
     const texts = kept.flatMap(({ paragraphs }) => paragraphs);
     const isVerb = headword.pos === 'verb';
     const gloss = glossOf(kept[0].paragraphs.some(hasMeaning) ? kept[0].paragraphs : texts, isVerb);
-    const targets = gloss
-      ? []
-      : texts.map((text) => pointerTarget(text, kept[0].record, isHeadword));
+    const opensWithSynonym =
+      !hasMeaning(texts[0]) &&
+      SYNONYM.test(outsideParentheses(texts[0])) &&
+      !isFromWordLists(texts[0], false);
+    const pointers = gloss ? texts.slice(0, Number(opensWithSynonym)) : texts;
+    const targets = pointers.map(
+      (text) =>
+        pointerTarget(outsideParentheses(text), kept[0].record, isHeadword, headword.key) ??
+        (gloss ? null : pointerTarget(text, kept[0].record, isHeadword, headword.key)),
+    );
     return {
       sections: kept
         .map((section) => writeSection(section, headword))

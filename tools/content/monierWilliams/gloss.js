@@ -11,8 +11,18 @@ import {
 
 const LONGEST = 70;
 const ENOUGH = 24;
+const IN_FULL = {
+  'partic.': 'particular',
+  'patr.': 'patronymic',
+  'metron.': 'metronymic',
+  'fr.': 'from',
+  'esp.': 'especially',
+  'Comm.': 'commentary',
+  'ch.': 'chapter',
+};
+const ABBREVIATION = /\b(?:partic|patr|metron|fr|esp|Comm(?=\. on)|ch)\./g;
 const LEADING_APPARATUS =
-  /^(?:[ ,;:.=&-]|⟦[^⟧]*⟧|\{[^}]*\}|(?:mfn|mf|mn|[mfn]|ind|sg|du|pl|ifc|ibc|Ved|Nom|Caus|cl|P|Ā|nom|acc|instr|dat|abl|gen|loc|id|q\.v|cf)\.|\d\.|(?:Root|mf|or|see)\b(?= [⟦{(,])|and(?= [⟦{]))+/;
+  /^(?:[ ,;:.=&-]|⟦[^⟧]*⟧|\{[^}]*\}|(?:mfn|mf|mn|[mfn]|ind|sg|du|pl|ifc|ibc|Ved|Nom|Caus|cl|P|Ā|nom|acc|instr|dat|abl|gen|loc|id|q\.v|cf)\.|\d\.|(?:Root|mf)\b|a\. |(?:and|or|rarely|only|see)(?= (?:[⟦{,]|[mfn]\.|ifc\.|rarely)))+/;
 const TRAILING_APPARATUS = /(?:[ ,;:=]|\b(?:cf|Sch|Comm|g|ib|q\.v|&c)\.|\b(?:and|or|on|see)$)+$/;
 
 /** Cuts a gloss to a line, at a comma or semicolon where there is one. */
@@ -40,7 +50,7 @@ function meaningIn(paragraph, isVerb) {
         .replace(/\bN\. of/g, 'name of')
         .replace(/\bwk(s?)\./g, (_, plural) => (plural ? 'works' : 'a work'))
         .replace(/\b(a|several|various|another|the|\w+\.) a work/g, '$1 work')
-        .replace(/\bpartic\./g, 'particular')
+        .replace(ABBREVIATION, (name) => IN_FULL[name])
         .replace(TRAILING_APPARATUS, '')
         .replace(/(?<=\p{L}{5}|”) ?\.$/u, ''),
     )

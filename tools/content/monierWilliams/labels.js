@@ -99,7 +99,7 @@ export function labelSenses(record, context) {
   let word;
   return record.paragraphs.map((text, index) => {
     const outside = withoutCitations(outsideParentheses(text));
-    const corrected = correction(record, text, index);
+    const corrected = record.label ? null : correction(record, text, index);
     const label =
       corrected ??
       (index === 0

@@ -3,6 +3,7 @@ import { CITATION } from './paragraph.js';
 
 const LONG_PARAGRAPH = 260;
 const LONG_LINE = 420;
+const DERIVED_VERB = /(?<=\) \.) (?=(?:Caus|Desid|Intens)\. ⟦)/;
 // The edition writes some accents as a digit after the letter: DivyA7v. is Divyâv.
 const ACCENT_CODES = {
   1: '\u0304',
@@ -88,7 +89,10 @@ function cutBeforeMeaning(line) {
 /** A verb's senses each get a line; so do the clauses of any long paragraph. */
 export function linesOf(text, isVerb) {
   let lines = [text];
-  if (isVerb) lines = cutAt(text, 0, 12).flatMap(cutBeforeMeaning);
+  if (isVerb)
+    lines = cutAt(text, 0, 12)
+      .flatMap((line) => line.split(DERIVED_VERB))
+      .flatMap(cutBeforeMeaning);
   else if (text.length > LONG_PARAGRAPH) lines = cutAt(text, 0, 70);
   return lines
     .flatMap((line) => (line.length > LONG_LINE ? cutAt(line, 1, 160) : line))

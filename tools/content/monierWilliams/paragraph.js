@@ -15,7 +15,7 @@ const WORD_LISTS = new Set(
 );
 
 const APPARATUS = new RegExp(
-  String.raw`⟦[^⟧]*⟧|\{[^}]*\}|\b(?:mfn|mf|mn|[mfnpg]|ind|cols?|s\. ?v|qq?\.vv?|comp|w\.r|v\.l|prec|id|if?b?c|cf|sg|du|pl|fr|Sch|cl|P|Nom|Caus|nom|acc|instr|dat|abl|gen|loc|Ved|ib|prob|esp)\.|\b(?:see|See|under|above|below|before|in|for|of|and|or|next|also|only|Root|ib)\b|&c|Ā\.`,
+  String.raw`⟦[^⟧]*⟧|\{[^}]*\}|\b(?:mfn|mf|mn|[mfnpg]|ind|cols?|s\. ?v|qq?\.vv?|comp|w\.r|v\.l|prec|id|if?b?c|cf|sg|du|pl|fr|Sch|cl|P|Nom|Caus|nom|acc|instr|dat|abl|gen|loc|Ved|ib|prob|esp)\.|\b(?:see|See|under|above|below|in|for|of|and|or|next|also|only|Root|ib)\b|&c|Ā\.`,
   'g',
 );
 
@@ -49,8 +49,11 @@ export function outsideParentheses(text) {
 export const withoutCitations = (text) => text.replace(CITATION, '');
 
 /** False for a paragraph that only labels the word or points to another. */
-export const hasMeaning = (text) =>
-  /\p{L}{2}/u.test(withoutCitations(outsideParentheses(text)).replace(APPARATUS, ''));
+export function hasMeaning(text) {
+  const outside = withoutCitations(outsideParentheses(text));
+  const isNumber = / \d+(?: |$)/.test(outside) && !/see|for|=|col\./.test(outside);
+  return isNumber || /\p{L}{2}/u.test(outside.replace(APPARATUS, ''));
+}
 
 /** Whether only word lists vouch for a sense; `previous` answers for one that cites "ib.". */
 export function isFromWordLists(text, previous) {

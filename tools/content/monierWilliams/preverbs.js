@@ -32,7 +32,9 @@ export function preverbsAndRoot(printed, text) {
   const given = printedParts(named);
   const root = given.pop();
   if (given.length > 0) {
-    const isWhole = !named.startsWith('-') && given[0].slice(0, 2) === parts[0].slice(0, 2);
+    const isWhole =
+      !named.startsWith('-') &&
+      (given[0].slice(0, 2) === parts[0].slice(0, 2) || (given[0] === 'ud' && parts[0][0] === 'u'));
     return { preverbs: isWhole ? given : [...front, ...given], root };
   }
   const fused =

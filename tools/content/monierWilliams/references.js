@@ -44,8 +44,8 @@ export const resolveReference = (reference, record, isHeadword) =>
   readings(reference, record).find(isHeadword);
 
 /** The key that a paragraph such as "see X" or "w.r. for X" points to. */
-export function pointerTarget(text, record, isHeadword) {
+export function pointerTarget(text, record, isHeadword, ownKey = record.key) {
   const reference = text.match(POINTER)?.[1];
-  const isOther = (key) => key !== record.key && isHeadword(key);
+  const isOther = (key) => key !== ownKey && isHeadword(key);
   return reference && resolveReference(reference, record, isOther);
 }

@@ -5,7 +5,7 @@ import { preverbsAndRoot } from './preverbs.js';
 const DERIVED = /(?<!\b(?:as|of|=|the) )(?=\b(?:Caus|Desid|Intens)\.|(?<=[:;] )Pass\.)/;
 const THIRD_SINGULAR = /⟦-?([^⟧ °]+t[ie])⟧/g;
 const OTHER_TENSE = /\b(?:fut|aor|pf|perf|Subj|pl)\./;
-const VOICES = { P: 'active', Ā: 'middle' };
+const VOICES = { active: /[ (]P\.|ti⟧/, middle: /[ (]Ā\.|t[eé]⟧/ };
 
 const unique = (values) => [...new Set(values)];
 
@@ -26,16 +26,17 @@ export function describeVerb(printed, texts) {
         .filter((clause) => clause.startsWith(name))
         .flatMap(stemsIn),
     );
-  const classes = Array.from(primary.matchAll(/cl\. ?((?:\d+[ .,]*)+)(?!sg|du|pl)/g)).flatMap(
-    ([, numbers]) => numbers.match(/\d+/g).map(Number),
-  );
+  const { preverbs, root } = preverbsAndRoot(printed, texts[0]);
+  const isFuture = (stem) => /[sz]ya$/.test(stem) && !/[sz](?:ya)?$/.test(root);
+  const classes = Array.from(
+    primary.matchAll(/cl\. ?((?:\d+\b(?!\.? ?(?:sg|du|pl))[ .,]*(?:and |or )?)+)/g),
+  ).flatMap(([, numbers]) => numbers.match(/\d+/g).map(Number));
   return {
     classes: unique(classes.filter((number) => number >= 1 && number <= 10)),
-    voices: Object.keys(VOICES)
-      .filter((mark) => new RegExp(`(?:^|[ (])${mark}\\.`).test(primary))
-      .map((mark) => VOICES[mark]),
-    ...preverbsAndRoot(printed, texts[0]),
-    presentStems: unique(stemsIn(primary)),
+    voices: Object.keys(VOICES).filter((voice) => VOICES[voice].test(primary)),
+    preverbs,
+    root,
+    presentStems: unique(stemsIn(primary)).filter((stem) => !isFuture(stem)),
     causativeStems: derived('Caus.').filter((stem) => stem.endsWith('aya')),
     desiderativeStems: derived('Desid.').filter((stem) => /[sz]a$/.test(stem)),
   };

@@ -22,12 +22,13 @@ function readExpansions(source) {
 }
 
 // An article with no meaning of its own borrows the gloss of the word that it points to.
-function borrowedGloss({ pointsTo, sections }, headword, headwordsByKey, articles) {
+function rowGloss(headword, headwordsByKey, articles) {
+  const { gloss, pointsTo, opening } = articles.get(headword.id);
   const targets = headwordsByKey.get(pointsTo) ?? [];
   const target = targets.find(({ pos }) => pos === headword.pos) ?? targets[0];
-  const gloss = target && articles.get(target.id).gloss;
-  if (gloss) return shorten(`= ${keyToIast(pointsTo)}: ${gloss}`);
-  return pointsTo ? `= ${keyToIast(pointsTo)}` : shorten(senseText(sections[0].senses[0]));
+  const borrowed = target && articles.get(target.id).gloss;
+  if (borrowed) return shorten(`= ${keyToIast(pointsTo)}: ${borrowed}`);
+  return gloss || (pointsTo ? `= ${keyToIast(pointsTo)}` : shorten(opening));
 }
 
 export function run({ source, resultOf, tables }) {
@@ -47,12 +48,14 @@ export function run({ source, resultOf, tables }) {
     const article = writeArticle(headword, sections[index]);
     if (article.sections.length === 0) throw new Error(`The article on ${headword.key} is empty.`);
     bodies.set(headword.id, packArticle(article.sections));
-    articles.set(headword.id, article.gloss ? { gloss: article.gloss } : article);
+    const {
+      gloss,
+      pointsTo,
+      sections: [{ senses }],
+    } = article;
+    articles.set(headword.id, { gloss, pointsTo, opening: gloss ? '' : senseText(senses[0]) });
   });
-  const glossOf = (headword) => {
-    const article = articles.get(headword.id);
-    return article.gloss || borrowedGloss(article, headword, headwordsByKey, articles);
-  };
+  const glossOf = (headword) => rowGloss(headword, headwordsByKey, articles);
   return {
     bodies,
     glosses: new Map(headwords.map((headword) => [headword.id, glossOf(headword)])),

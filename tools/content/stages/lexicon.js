@@ -66,14 +66,14 @@ export function run({ source, resultOf }) {
   const roots = readRoots(source('cologne', 'v02/mw/mw_roots.tsv'));
   for (const word of words.filter(({ pos }) => pos === 'verb')) {
     word.verb = verbOf(word, records);
-    word.isRoot ||= roots.has(word.key) && word.verb.preverbs.length === 0;
+    word.isRoot = (word.isRoot || roots.has(word.key)) && word.verb.preverbs.length === 0;
   }
 
   const { ofType, ofLemma } = joinCorpus(corpus, lemmas, words);
   for (const word of words) labelFromCorpus(word, wordsByKey.get(word.key));
   const rows = [...wordsByKey.values()].flatMap(chooseRows);
   for (const word of rows) {
-    if (word.isRoot) settleConjugation(word, roots.get(word.key), corpus.types);
+    if (word.isRoot) settleConjugation(word, roots.get(word.key) ?? [], corpus.types);
     if (word.pos === 'noun') settleGenders(word, records, stemLists);
   }
   const headwords = rows.map((word) => toHeadword(word, records));
