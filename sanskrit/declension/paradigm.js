@@ -1,6 +1,7 @@
 // Works a paradigm's endings out into rewrites of a stem's last sounds, its "tail": for vāc, the
 // tail 'c' becomes 'k', 'cO', … 'gBiH'.
 import { CASES, NUMBERS } from '../features.js';
+import { join as joinWords } from '../sandhi/join.js';
 import { joinConsonantStem } from './consonantStems.js';
 
 /** In an ending, the weak stem. */
@@ -12,14 +13,15 @@ export const COMPOUND_CELL = CASES.length * NUMBERS.length;
 
 const inPausa = (text) => text.slice(0, -1) + (PAUSA[text.at(-1)] ?? text.at(-1));
 
-function rewritesOf(tail, { drops, weak, finals, closesAs, compound, endings }) {
+function rewritesOf(tail, { drops, weak, finals, closesAs, compound, particle, endings }) {
   const join = (ending) => {
     if (finals) return joinConsonantStem(tail, ending, closesAs);
     if (ending.startsWith(WEAK)) return [weak[tail] + ending.slice(1)];
     return [tail.slice(0, -drops.length) + ending];
   };
   const cells = [...endings.flat(), compound ?? [drops ?? '']];
-  return cells.map((cell) => cell.flatMap(join).map(inPausa));
+  const withParticle = (text) => (particle ? joinWords(text, particle) : text);
+  return cells.map((cell) => cell.flatMap(join).map(inPausa).map(withParticle));
 }
 
 /** `tails` lists the longest first, so that a stem's own is the first that it ends in. */

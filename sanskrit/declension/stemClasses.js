@@ -18,14 +18,16 @@ const SHORT_U = ['mfdu', swap(/[UoO]$/, 'u')];
 
 /** A word's class by its key alone, whatever gender the dictionary gives. */
 export const PRONOUNS_AND_NUMERALS = [
-  [/^-(asmad|mad)$/, { like: 'asmad', stem: 'asmad' }],
-  [/^-(yuzmad|tvad)$/, { like: 'yuzmad', stem: 'yuzmad' }],
+  [/^-(asma[dt]|mad)$/, { like: 'asmad', stem: 'asmad' }],
+  [/^-(yuzma[dt]|tvad)$/, { like: 'yuzmad', stem: 'yuzmad' }],
   [/^-(kim|ka)$/, { like: 'kim', stem: 'kim' }],
   [/^-(tad|ta|sa)$/, { like: 'tad', stem: 'tad' }],
   [/^-(etad|eta)$/, { like: 'etad', stem: 'etad' }],
   [/^-(yad|ya)$/, { like: 'yad', stem: 'yad' }],
   [/^-(enad|ena)$/, { like: 'enad', stem: 'enad' }],
   [/^-(tyad|tya)$/, { like: 'tyad', stem: 'tyad' }],
+  [/^-kaSci[dt]$/, { like: 'kaScid', stem: 'kaScid' }],
+  [/^-kaScana$/, { like: 'kaScana' }],
   [/^-idam$/, { like: 'idam' }],
   [/^-adas$/, { like: 'adas' }],
   [/^-dvi$/, { like: 'dvi' }],
@@ -49,20 +51,25 @@ export const PRONOMINAL_ADJECTIVES = [
   [/^-(dvitIya|tftIya)$/, { like: 'dvitIya' }],
 ];
 
-/** Adjectives' neuters in i and u may also take the masculine's endings (7.1.74). */
+/** Nouns that are only feminine are no feminines of another word: parāvat, not parāvatī. */
+export const FEMININE_NOUNS = [[/at$/, { f: 'marut' }]];
+
 export const ADJECTIVES = [
+  [/^-(ur|bah|sAD|gur|laG|mfd|tan|pfT|svAd|paw|aR|fj)u$/, { f: inI(swap(/u$/, 'vI')) }],
+  [/mAtf$/, { f: inI(swap(/f$/, 'rI')) }],
   [/(akzi|asTi|daDi|sakTi)$/, { n: 'akzi' }],
+  // Neuters in i and u may also take the masculine's endings (7.1.74).
   [/i$/, { n: 'Suci' }],
   [/u$/, { n: 'mfdu' }],
 ];
 
 const REDUPLICATED = /(dadat|daDat|biBrat|jAgrat|juhvat|SAsat|jakzat|cakAsat|jahat|biByat)$/;
 const ATHEMATIC =
-  /(-sat|asat|kurvat|[SkBv]fRvat|[ct]invat|sunvat|[^d]tanvat|bruvat|stuvat|Apnuvat|Saknuvat|jAnat|Gnat|dvizat|bfhat|jagat|pfzat|rudat|svapat|-adat|-yat|udyat|gfhRat|aSnat|yuYjat|udat)$/;
+  /(^-(a|sada)?sat|kurvat|[SkBv]fRvat|[ct]invat|sunvat|[^d]tanvat|bruvat|stuvat|Apnuvat|Saknuvat|jAnat|Gnat|dvizat|bfhat|jagat|pfzat|rudat|svapat|-adat|-yat|udyat|gfhRat|aSnat|yuYjat|udat)$/;
 const THEMATIC_IN_V_OR_M = /(jIvat|DAvat|[sd]ravat|-namat|Bramat|krAmat)$/;
 
 export const STEM_CLASSES = [
-  [/(maya|dfSa|[AMoaH]-?tana|[Ms]-?tana)$/, { f: inI(swap(/a$/, 'I')) }],
+  [/(maya|dfSa|Gna|(adya|idAnIn|[Ms]|purA|sanA|nU)-?tana)$/, { f: inI(swap(/a$/, 'I')) }],
   [/a$/, { m: 'deva', f: LONG_A, n: 'Pala' }],
   [/^-(ambA|akkA|allA)$/, { f: 'ambA' }],
   [/^-jarA$/, { f: 'jarA' }],
@@ -74,10 +81,11 @@ export const STEM_CLASSES = [
   [/(-akzi|[-A]sTi|asTi|-daDi|sakTi)$/, { n: 'akzi' }],
   [/i$/, { m: 'agni', f: 'mati', n: 'vAri' }],
 
-  [/(-strI|[^A]strI)$/, { f: 'strI' }],
+  [/-a?strI$/, { f: 'strI' }],
   [/(lakzmI|^-tarI|^-tantrI)$/, { f: 'lakzmI' }],
   [/^-pra-?DI$/, { m: 'praDI' }],
-  [/(-(DI|BI|vI|krI|prI)|SrI|hrI|suDI|^-nI)$/, { like: 'DI', n: SHORT_I }],
+  [/(-DI|SrI|hrI|suDI|^-(BI|vI|nI|prI))$/, { like: 'DI', n: SHORT_I }],
+  [/-BI$/, { m: 'DI' }],
   [/-[nR]I$/, { like: 'senAnI', n: SHORT_I }],
   [/[nR]I$/, { m: 'senAnI' }],
   [/[^aAiIuUfeEoO-]{2}I$/, { m: 'DI' }],
@@ -91,14 +99,14 @@ export const STEM_CLASSES = [
   [/U$/, { m: 'KalapU', f: 'vaDU', n: SHORT_U }],
 
   [/-nf$/, { m: 'nf' }],
-  [/(pitf|BrAtf|jAmAtf|devf|SaMstf|savye-?zWf|savye-?zwf)$/, { m: 'pitf', f: 'mAtf' }],
+  [/(-a?pitf|BrAtf|jAmAtf|devf|SaMstf|savye-?zWf|savye-?zwf)$/, { m: 'pitf', f: 'mAtf' }],
   [/(svasf|zvasf)$/, { f: 'svasf' }],
   [/(duhitf|nan[aA]ndf)$/, { m: 'pitf', f: 'mAtf' }],
   [/(mAtf|^-yAtf)$/, { f: 'mAtf' }],
   [/f$/, { like: 'kartf', f: inI(swap(/f$/, 'rI')) }],
-  [/o$/, { like: 'go', n: SHORT_U }],
-  [/O$/, { like: 'nO', n: SHORT_U }],
-  [/E$/, { like: 'rE' }],
+  [/(go|dyo)$/, { like: 'go', n: SHORT_U }],
+  [/(-nO|glO)$/, { like: 'nO', n: SHORT_U }],
+  [/rE$/, { like: 'rE' }],
 
   [/mahat$/, { like: 'mahat', f: PLAIN_I }],
   [REDUPLICATED, { like: 'dadat', f: PLAIN_I }],
@@ -119,8 +127,9 @@ export const STEM_CLASSES = [
 
   [/[aA]Yc$/, { like: 'pratyaYc', f: WEAK_I }],
   [/Yc$/, { like: 'kruYc' }],
-  [/[ckgG]$/, { like: 'vAc' }],
-  [/(rAj|yaj|yAj|[sm]fj|jj|[wWq])$/, { like: 'samrAj' }],
+  [/(c|G|Dfk)$/, { like: 'vAc' }],
+  [/^-asfj$/, { like: 'vaRij' }],
+  [/(rAj|yaj|yAj|[sm]fj|jj|q)$/, { like: 'samrAj' }],
   [/j$/, { like: 'vaRij' }],
   [/(diS|dfS|spfS|Dfz)$/, { like: 'diS' }],
   [/[SzC]$/, { like: 'dviz' }],
@@ -130,12 +139,12 @@ export const STEM_CLASSES = [
   [/(duh|druh|dah|dih|[nR]ih|[nm]uh)$/, { like: 'kAmaduh' }],
   [/h$/, { like: 'maDulih' }],
   [/div$/, { like: 'div' }],
-  [/[rlRm]$/, { like: 'gir' }],
+  [/([rlR]|pra-?SAm)$/, { like: 'gir' }],
 
   [/uMs$/, { like: 'puMs', f: PLAIN_I }],
   [/(Iyas|[Sp]reyas|sTeyas|BUyas|jyAyas|navyas|vasyas)$/, { like: 'Sreyas', f: PLAIN_I }],
   [/(vari-?vas|Buvas|duvas)$/, { like: 'candramas', n: 'manas' }],
-  [/([^aAI-]-?vas|ninIvas)$/, { like: 'vidvas', f: WEAK_I }],
+  [/([^aAIe-]-?vas|ninIvas)$/, { like: 'vidvas', f: WEAK_I }],
   [/uSanas$/, { m: 'uSanas' }],
   [/as$/, { like: 'candramas', n: 'manas' }],
   [/A-?Sis$/, { like: 'ASis' }],
@@ -147,7 +156,7 @@ export const STEM_CLASSES = [
   [/fBu-?kzin$/, { m: 'fBukzin' }],
   [/in$/, { like: 'yogin', f: PLAIN_I }],
   [/(-ahan|Ahan)$/, { n: 'ahan' }],
-  [/(plIhan|snehan)$/, { m: 'rAjan' }],
+  [/(pl[iI]han|snehan|^-mahan)$/, { m: 'rAjan', n: 'nAman' }],
   [/han$/, { like: 'vftrahan', f: WEAK_I }],
   [/yuvan$/, { f: ['mati', swap(/n$/, 'ti')] }],
   [/(mAtari|fji)-?Svan$/, { m: 'Atman' }],

@@ -4,6 +4,7 @@ import { joinWithRetroflexion } from '../internalSandhi.js';
 import { tailOf } from './paradigm.js';
 import {
   ADJECTIVES,
+  FEMININE_NOUNS,
   PARTICIPLE_CLASSES,
   PRONOMINAL_ADJECTIVES,
   PRONOUNS_AND_NUMERALS,
@@ -11,6 +12,7 @@ import {
 } from './stemClasses.js';
 
 const ADJECTIVE_CLASSES = [...ADJECTIVES, ...STEM_CLASSES];
+const FEMININE_NOUN_CLASSES = [...FEMININE_NOUNS, ...STEM_CLASSES];
 const FEMININE_MODELS = { A: 'senA', I: 'nadI', U: 'vaDU', i: 'mati', u: 'Denu' };
 
 /** The key with a hyphen before its last member, as the classes' patterns expect. */
@@ -20,8 +22,16 @@ function markLastMember(key, members = []) {
   return `${key.slice(0, -last.length)}-${last}`;
 }
 
-/** Other dictionaries cite stems in their strong shape: bhagavant, pitar. */
-const citedStem = (key) => key.replace(/(?<=.[aA])nt$/, 't').replace(/(?<=.[tw])ar$/, 'f');
+/** Dictionaries cite some stems in another of their shapes: bhagavant, pitar, ahar, arvāc. */
+const OTHER_CITATIONS = [
+  [/(?<=.[aA])nt$/, 't'],
+  [/(?<=.[tw])ar$/, 'f'],
+  [/^ahar$/, 'ahan'],
+  [/(?<=^(prA|arvA|parA|avA|apA|dakziRA|uda|vizva|anva|.+ya))c$/, 'Yc'],
+];
+
+const citedStem = (key) =>
+  OTHER_CITATIONS.reduce((stem, [pattern, ending]) => stem.replace(pattern, ending), key);
 
 /** ṇatva reaches an n that was final until a suffix came: kārin, kāriṇī. */
 function respelled(key, stem) {
@@ -86,13 +96,15 @@ export function createStemFinder(paradigms) {
       const stems = [...GENDERS, 'none'].flatMap((gender) =>
         stemsByPattern(key, `-${key}`, PRONOUNS_AND_NUMERALS, gender),
       );
-      if (stems.length > 0) return stems;
+      // Any other pronoun in a consonant is a case form or a sandhi form: aham, yac.
+      if (stems.length > 0 || (pos === 'pronoun' && !/(a|vat)$/.test(key))) return stems;
     }
+    const nounClasses = stated.includes('m') ? STEM_CLASSES : FEMININE_NOUN_CLASSES;
     return wanted.flatMap((gender) => {
       const pronominal =
         pos === 'noun' ? [] : stemsByPattern(key, `-${key}`, PRONOMINAL_ADJECTIVES, gender);
       if (pronominal.length > 0) return pronominal;
-      const classes = pos === 'noun' ? STEM_CLASSES : ADJECTIVE_CLASSES;
+      const classes = pos === 'noun' ? nounClasses : ADJECTIVE_CLASSES;
       const stems = stemsByPattern(key, marked, classes, gender);
       return gender === 'f' ? withStatedFeminine(stems, key, feminine) : stems;
     });

@@ -36,12 +36,12 @@ dvipād: { like: pad, drops: ād, compound: āt, mf: {} }
 samidh: { scheme: 27, like: marut, finals: dh budh bādh gṛdh, fm: {}, n: *neuter }
 kakubh: { like: samidh, finals: p b bh dabh gṛbh, closesAs: p, fm: {}, n: {} }
 
-vāc: { scheme: 28, like: marut, finals: c k g gh dugh, closesAs: k, fm: {}, n: *neuter }
+vāc: { scheme: 28, like: marut, finals: c k gh dugh, closesAs: k, fm: {}, n: *neuter }
 kruñc: { like: vāc, finals: ñc, closesAs: ṅ, mf: {}, n: {} }
 
 vaṇij: { scheme: 29, like: vāc, finals: j, mf: {}, n: {} }
 
-samrāj: { scheme: 30, like: vaṇij, finals: j jj ṭ ṭh ḍ, closesAs: ṭ, mf: {}, n: {} }
+samrāj: { scheme: 30, like: vaṇij, finals: j jj ḍ, closesAs: ṭ, mf: {}, n: {} }
 
 diś: { scheme: 31, like: vāc, finals: ś ṣ, fm: {}, n: {} }
 

@@ -100,6 +100,8 @@ kim:
     abl: asyāḥ . ābhyaḥ
     gen: asyāḥ . āsām
     loc: asyām . āsu
+kaścid: { like: kim, drops: aścid, particle: cit, compound: im, m: {}, n: {}, f: {} }
+kaścana: { like: kaścid, drops: aścana, particle: cana, m: {}, n: {}, f: {} }
 yad: { like: kim, drops: ad, m: {}, n: { nom acc: at . . }, f: {} }
 enad:
   like: yad

@@ -37,11 +37,12 @@ function tableOf(rows, inherited = []) {
 }
 
 /** How the endings meet the stem. A word that says `drops` or `finals` leaves the other behind. */
-function stemRulesOf({ drops, weak, compound, finals, closesAs }, inherited = {}) {
+function stemRulesOf({ drops, weak, compound, finals, closesAs, particle }, inherited = {}) {
   const rules = (drops && inherited.finals) || (finals && inherited.drops) ? {} : { ...inherited };
   if (drops) rules.drops = iastToKey(drops);
   if (finals) rules.finals = iastToKey(finals).split(' ');
   if (closesAs) rules.closesAs = iastToKey(closesAs);
+  if (particle) rules.particle = iastToKey(particle);
   if (compound) rules.compound = endingsOf(compound);
   if (weak) rules.weak = Object.fromEntries(Object.entries(weak).map((p) => p.map(iastToKey)));
   return rules;
