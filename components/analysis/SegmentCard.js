@@ -5,6 +5,7 @@ import { featuresInFull, featuresInShort, lemmaName, wordLabel } from '../../str
 import { strings } from '../../strings/index.js';
 import { colors, shared, space } from '../../theme.js';
 import AppText from '../common/AppText.js';
+import Button from '../common/Button.js';
 import Card from '../common/Card.js';
 import Icon from '../common/Icon.js';
 import Tile from '../common/Tile.js';
@@ -50,7 +51,7 @@ function Alternatives({ readings, onOpenEntry }) {
 }
 
 /** One word of an analysis: its form, lemma, grammar and meaning, then its other readings. */
-export default function SegmentCard({ segment, onOpenEntry }) {
+export default function SegmentCard({ segment, onOpenEntry, hasEntryButton }) {
   const spell = useSpelling();
   const [reading, ...others] = segment.readings;
   const { headword } = reading;
@@ -76,6 +77,9 @@ export default function SegmentCard({ segment, onOpenEntry }) {
       </View>
       {Boolean(grammar) && <AppText color={colors.grammar}>{grammar}</AppText>}
       {headword && <Gloss headword={headword} numberOfLines={2} />}
+      {headword && hasEntryButton && (
+        <Button label={strings.analyzer.openEntry} onPress={() => onOpenEntry(headword.id)} />
+      )}
       {others.length > 0 && <Alternatives readings={others} onOpenEntry={onOpenEntry} />}
     </Card>
   );

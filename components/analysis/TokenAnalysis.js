@@ -9,7 +9,7 @@ import Tile from '../common/Tile.js';
 import SegmentCard from './SegmentCard.js';
 
 /** One token of an analysis: its splits as tiles to choose from, and the chosen one's words. */
-export default function TokenAnalysis({ token, onOpenEntry }) {
+export default function TokenAnalysis({ token, onOpenEntry, hasEntryButtons }) {
   const spell = useSpelling();
   const [chosen, setChosen] = useState(0);
   const { splits } = token;
@@ -45,7 +45,12 @@ export default function TokenAnalysis({ token, onOpenEntry }) {
         </View>
       )}
       {splits[chosen].map((segment, index) => (
-        <SegmentCard key={`${chosen} ${index}`} segment={segment} onOpenEntry={onOpenEntry} />
+        <SegmentCard
+          key={`${chosen} ${index}`}
+          segment={segment}
+          onOpenEntry={onOpenEntry}
+          hasEntryButton={hasEntryButtons}
+        />
       ))}
     </View>
   );

@@ -5,20 +5,26 @@ import Chip from './Chip.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 
-/** A navy block with a title and figures in chips. `onPress` opens it; children stand below. */
+const CHEVRONS = { undefined: 'chevron-forward', false: 'chevron-down', true: 'chevron-up' };
+
+/**
+ * A navy block with a title and figures in chips. `onPress` opens it, or unfolds it if `isExpanded`
+ * is given; children stand below.
+ */
 export default function MenuBlock({
   title,
   subtitle,
   icon,
   chips = [],
   onPress,
+  isExpanded,
   children,
   testID,
 }) {
   const Head = onPress ? Touchable : View;
   return (
     <View style={styles.block} testID={testID}>
-      <Head style={styles.head} onPress={onPress}>
+      <Head style={styles.head} onPress={onPress} aria-expanded={isExpanded}>
         {icon && <Icon name={icon} color={colors.white} />}
         <View style={styles.words}>
           <View style={shared.shrink}>
@@ -37,7 +43,7 @@ export default function MenuBlock({
             ))}
           </View>
         </View>
-        {onPress && <Icon name="chevron-forward" color={colors.white} />}
+        {onPress && <Icon name={CHEVRONS[isExpanded]} color={colors.white} />}
       </Head>
       {children && <View style={styles.body}>{children}</View>}
     </View>

@@ -1,3 +1,4 @@
+import { illustrationPackId } from '../../storage/schema/pictures.js';
 import {
   placeOfPassage,
   placeOfSection,
@@ -55,6 +56,7 @@ const toPassage = (row) => ({
 
 const toIllustration = (row) => ({
   id: row.id,
+  packId: illustrationPackId(placeOfSection(row.sarga_id).book),
   aspectRatio: row.width / row.height,
   caption: { en: row.caption_en, ru: row.caption_ru },
   credit: { en: row.credit_en, ru: row.credit_ru },
@@ -72,6 +74,7 @@ export function createSections({ content }) {
       const books = bookRows
         .map(({ number, iast, title_en: en, title_ru: ru }) => ({
           number,
+          packId: illustrationPackId(number),
           iast,
           title: { en, ru },
           sections: sections.filter(({ book }) => book === number),

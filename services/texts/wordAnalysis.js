@@ -1,4 +1,5 @@
 import { keyToDevanagari } from '../../sanskrit/transliterate.js';
+import { segmentOf } from '../analyzer/segments.js';
 import { withoutLineBreaks } from './sanskritText.js';
 
 const formsOf = (split) => split.map(({ form }) => form).join(' ');
@@ -30,10 +31,9 @@ export function createWordAnalysis({ content, headwords, analyzer }) {
     if (!row) return null;
     const parts = JSON.parse(row.parts);
     const found = await headwords.byIds(parts.map(({ headwordId }) => headwordId));
-    return parts.map(({ form, headwordId, ...reading }) => ({
-      form,
-      readings: [{ ...reading, headword: found.get(headwordId) ?? null, variants: {} }],
-    }));
+    return parts.map((reading) =>
+      segmentOf(reading.form, [{ reading, tags: [reading.tag] }], found),
+    );
   }
 
   // Devanagari, since IAST without diacritics would be taken for plain Latin.

@@ -35,7 +35,7 @@ export const RAMAYANA_SCHEMA = `
 `;
 
 // The corpus editors' analysis of the word at offset `start` of a verse. `parts` is a JSON array of
-// { form, headwordId, lemma, pos, features }.
+// { form, headwordId, lemma, tag }, with tags as in sanskrit/tags.js.
 export const VERSE_WORD_SCHEMA = `
   CREATE TABLE verse_word (
     passage_id INTEGER NOT NULL,

@@ -1,0 +1,31 @@
+import { strings } from '../../strings/index.js';
+import { localised, sectionName } from '../../strings/places.js';
+import { colors } from '../../theme.js';
+import AppText from '../common/AppText.js';
+import Notice from '../common/Notice.js';
+import Illustration from './Illustration.js';
+
+function sourceNotice({ textId, language, passages }) {
+  const words = strings.texts;
+  if (language === 'en') return <Notice>{words.duttInstead}</Notice>;
+  if (textId === 'ramayana') return <Notice ground={colors.tile}>{words.machineRussian}</Notice>;
+  if (!passages[0].sanskrit) return <Notice>{words.versesMissing}</Notice>;
+  return <Notice ground={colors.tile}>{words.gitaCredit}</Notice>;
+}
+
+/** The top of a chapter or sarga: its title, whose translation it is, and its pictures. */
+export default function SectionHead({ section }) {
+  const { bookTitle, title, illustrations } = section;
+  const heading = [localised(bookTitle), sectionName(section), localised(title)].filter(Boolean);
+  return (
+    <>
+      <AppText role="heading" size="title" face="bold">
+        {heading.join('. ')}
+      </AppText>
+      {sourceNotice(section)}
+      {illustrations.map((illustration) => (
+        <Illustration key={illustration.id} illustration={illustration} />
+      ))}
+    </>
+  );
+}
