@@ -51,6 +51,7 @@ export function weigh(edge, summary, isWholeToken) {
   const isWeak = !isWholeToken && (isRare || (!P.noVedic && isVedic(summary)));
   const isMisplaced = (isWord ? edge.wordCost : edge.memberCost) >= MISPLACED_COST;
   edge.parts = Math.max(partsIn(summary), isWeak ? 2 : 1) + (isMisplaced || edge.isLoose ? 1 : 0);
+  if (partsIn(summary) > 1) edge.cost += P.whole ?? 4;
   edge.score = (isWord ? asWord : asMember) - LOG_TOTAL - edge.cost;
   return edge;
 }

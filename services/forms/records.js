@@ -4,11 +4,13 @@
 // there is no headword. `rank` numbers the readings that have known neighbours, commonest first,
 // and a pair of neighbours is kept with the rarer of the two, so that common words stay small.
 // A stem's entry is { headwordId, tag, endingSet, lemmaCount }.
+import { isMember } from '../../sanskrit/tags.js';
 
 /** No ending is longer, which bounds the stems to look for. */
 export const LONGEST_ENDING = 9;
 
 const PAIR_BYTES = 4;
+const LEMMA_CODES = 2 ** 23;
 const STEPS_PER_NAT = 8;
 
 function pushNumber(bytes, number) {
@@ -35,6 +37,9 @@ const toSteps = (nats) => Math.min(255, Math.round(nats * STEPS_PER_NAT));
 
 /** Names a pair from the side of its rarer word. */
 export const pairCode = (otherRank, isOtherFirst) => otherRank * 2 + (isOtherFirst ? 1 : 0);
+
+/** Names a pair of a compound's member and any form of a headword, from the member's side. */
+export const lemmaPairCode = (headwordId) => LEMMA_CODES + (headwordId % LEMMA_CODES);
 
 /** `pairs` is a list of [pair code, bonus]. */
 export function packReadings(readings) {
@@ -87,12 +92,7 @@ export const newReading = (headwordId, tag) => ({
   pairs: null,
 });
 
-/** How much likelier, in nats, the second reading is after the first than their tags suggest. */
-export function pairBonus(first, second) {
-  if (!first.rank || !second.rank) return 0;
-  const isFirstRarer = first.rank > second.rank;
-  const { pairs } = isFirstRarer ? first : second;
-  const wanted = pairCode(isFirstRarer ? second.rank : first.rank, !isFirstRarer);
+function bonusOf(pairs, wanted) {
   let low = 0;
   let high = pairs.length / PAIR_BYTES;
   while (low < high) {
@@ -104,6 +104,17 @@ export function pairBonus(first, second) {
     else high = middle;
   }
   return 0;
+}
+
+/** How much likelier, in nats, the second reading is after the first than their tags suggest. */
+export function pairBonus(first, second) {
+  if (!first.rank) return 0;
+  const ofForm =
+    first.rank > second.rank
+      ? second.rank && bonusOf(first.pairs, pairCode(second.rank, false))
+      : bonusOf(second.pairs, pairCode(first.rank, true));
+  if (ofForm || !isMember(first.tag)) return ofForm;
+  return bonusOf(first.pairs, lemmaPairCode(second.headwordId));
 }
 
 export function packStemEntries(entries) {

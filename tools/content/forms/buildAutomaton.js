@@ -11,7 +11,7 @@ const rounded = (count) =>
   count && COUNT_STEP ** Math.round(Math.log(count) / Math.log(COUNT_STEP));
 
 /** A dictionary compound that the corpus never has whole is indexed as its members. */
-function partsOfHeadwords(headwords) {
+function partsOfHeadwords(headwords, mostlySplit) {
   const isUnseenCompound = ({ frequency, members }) => frequency === 0 && members?.length > 1;
   const seenKeys = new Set(
     headwords.filter(({ frequency }) => frequency > 0).map(({ key }) => key),
@@ -19,13 +19,13 @@ function partsOfHeadwords(headwords) {
   const compounds = headwords.filter(isUnseenCompound);
   const sizes = new Map(compounds.map(({ key, members }) => [key, members.length]));
   const sizeOf = (member) => (seenKeys.has(member) ? 1 : (sizes.get(member) ?? 1));
-  return new Map(
-    compounds.map(({ id, members }) => [id, members.reduce((sum, key) => sum + sizeOf(key), 0)]),
-  );
+  return new Map([
+    ...Array.from(mostlySplit, (id) => [id, 2]),
+    ...compounds.map(({ id, members }) => [id, members.reduce((sum, key) => sum + sizeOf(key), 0)]),
+  ]);
 }
 
-function generatedForms(builder, { stems, endingSets }, headwords, hasCorpus) {
-  const partsOf = partsOfHeadwords(headwords);
+function generatedForms(builder, { stems, endingSets }, partsOf, hasCorpus) {
   const endingNodes = new Map();
 
   function endingNode(endingSet, stemTag, lemmaCount, parts) {
@@ -51,13 +51,14 @@ function generatedForms(builder, { stems, endingSets }, headwords, hasCorpus) {
 }
 
 /**
- * `attested` maps a form to { asWord, asMember, parts, isVedic }. An entry with no counts only
+ * `summaries` maps a form to { asWord, asMember, parts, isVedic }. An entry with no counts only
  * says what kind of form it is, and is kept if the grammar makes that form.
  */
-export function buildAutomaton(stems, headwords, attested) {
+export function buildAutomaton(stems, headwords, { summaries, mostlySplit }) {
   const builder = createAutomatonBuilder();
-  const generated = generatedForms(builder, stems, headwords, attested.size > 0);
-  const entries = [...attested]
+  const partsOf = partsOfHeadwords(headwords, mostlySplit);
+  const generated = generatedForms(builder, stems, partsOf, summaries.size > 0);
+  const entries = [...summaries]
     .filter(
       ([key, { asWord, asMember }]) => asWord || asMember || builder.summaryOf(generated, key),
     )

@@ -3,17 +3,23 @@
 // The chance of a reading after another is that of its class after the other's class, mixed with
 // the count of the very pair less a discount. That is kept as a bonus for each known pair, and a
 // backoff that each first word pays for them.
+import { isMember } from '../../../sanskrit/tags.js';
 import {
   AFFINITY_STEPS_PER_NAT,
   BOUNDARY,
   classTagOf,
   createClassifier,
 } from '../../../services/analyzer/wordClasses.js';
-import { pairCode } from '../../../services/forms/records.js';
+import { lemmaPairCode, pairCode } from '../../../services/forms/records.js';
 
 const LEAST_PAIR_COUNT = Number(process.env.LP ?? 2);
 const DISCOUNT = Number(process.env.DI ?? 1.1);
+const LEAST_LEMMA_PAIR_COUNT = Number(process.env.LL ?? 2);
+const LEMMA_DISCOUNT = Number(process.env.LD ?? 0.8);
 const SMOOTHING = 1;
+
+const toSteps = (ratio) =>
+  Math.max(-127, Math.min(127, Math.round(Math.log(ratio) * AFFINITY_STEPS_PER_NAT)));
 
 function forEachPair({ sentenceEnds }, readingOfWord, visit) {
   let start = 0;
@@ -54,19 +60,30 @@ function classRatios(corpus, readingOfWord, classes, size) {
   });
 }
 
-function* commonPairs(corpus, { readings, readingOfWord }) {
+/** Yields { first, second, count } for each pair of a reading and what `secondOf` makes of the next. */
+export function* countPairs(corpus, { readings, readingOfWord }, secondOf) {
   const codes = new Float64Array(readingOfWord.length);
   let length = 0;
-  forEachPair(corpus, readingOfWord, (first, second) => {
-    if (first !== null && second !== null) codes[length++] = first * readings.length + second;
+  forEachPair(corpus, readingOfWord, (first, next) => {
+    const second = first === null || next === null ? -1 : secondOf(readings[first], next);
+    if (second >= 0) codes[length++] = first * readings.length + second;
   });
   const sorted = codes.subarray(0, length).sort();
   for (let start = 0, end = 0; start < length; start = end) {
     while (sorted[end] === sorted[start]) end++;
-    if (end - start < LEAST_PAIR_COUNT) continue;
-    const first = Math.floor(sorted[start] / readings.length);
-    yield { first, second: sorted[start] % readings.length, kept: end - start - DISCOUNT };
+    const first = readings[Math.floor(sorted[start] / readings.length)];
+    yield { first, second: readings[sorted[start] % readings.length], count: end - start };
   }
+}
+
+/** Pairs of a compound's member and a headword, for which `second` is some one of its readings. */
+export function countLemmaPairs(corpus, attested) {
+  const { readings } = attested;
+  const someReading = new Map(readings.map(({ headwordId }, index) => [headwordId, index]));
+  return countPairs(corpus, attested, ({ tag }, next) => {
+    const { headwordId } = readings[next];
+    return isMember(tag) && headwordId ? someReading.get(headwordId) : -1;
+  });
 }
 
 /** Gives each reading its `rank`, `backoff` and `pairs`, and returns { classTags, affinities }. */
@@ -75,26 +92,37 @@ export function learnNeighbours(corpus, attested) {
   rankReadings(readings);
   const classTags = [...new Set(readings.map(({ tag }) => classTagOf(tag)))].sort((a, b) => a - b);
   const { size, classOf } = createClassifier(classTags);
-  const classes = readings.map(classOf);
-  const ratios = classRatios(corpus, readingOfWord, classes, size);
+  const ratios = classRatios(corpus, readingOfWord, readings.map(classOf), size);
 
-  const pairs = [...commonPairs(corpus, attested)];
-  const left = readings.map(({ count }) => count);
-  for (const { first, kept } of pairs) left[first] -= kept;
+  const pairs = countPairs(corpus, attested, (_, next) => next).filter(({ count }) => count >= LEAST_PAIR_COUNT).toArray();
+  const lemmaPairs = countLemmaPairs(corpus, attested).filter(({ first, count }) => first.rank && count >= LEAST_LEMMA_PAIR_COUNT).toArray();
+  // What is left of each reading's count for the words that it is not known to precede.
+  for (const reading of readings) reading.left = reading.count;
+  for (const { first, count } of pairs) if (!isMember(first.tag)) first.left -= count - DISCOUNT;
+  for (const { first, count } of lemmaPairs) first.left -= count - LEMMA_DISCOUNT;
+  const bonusOf = (first, kept, chanceCount) =>
+    Math.log(1 + (kept * readingOfWord.length) / (first.left * chanceCount));
+
   const isPaired = new Set();
-  for (const { first, second, kept } of pairs) {
-    const [before, after] = [readings[first], readings[second]];
-    const chance =
-      (ratios[classes[first] * size + classes[second]] * after.count) / readingOfWord.length;
-    const bonus = Math.log(1 + kept / (left[first] * chance));
-    before.backoff = Math.log(before.count / left[first]);
-    if (before.rank > after.rank) before.pairs.push([pairCode(after.rank, false), bonus]);
-    else after.pairs.push([pairCode(before.rank, true), bonus]);
-    isPaired.add(before).add(after);
+  for (const { first, second, count } of pairs) {
+    const ratio = ratios[classOf(first) * size + classOf(second)];
+    const bonus = bonusOf(first, count - DISCOUNT, ratio * second.count);
+    if (first.rank > second.rank) first.pairs.push([pairCode(second.rank, false), bonus]);
+    else second.pairs.push([pairCode(first.rank, true), bonus]);
+    isPaired.add(first).add(second);
   }
-  for (const reading of readings) if (!isPaired.has(reading)) reading.rank = 0;
-
-  const toSteps = (ratio) =>
-    Math.max(-127, Math.min(127, Math.round(Math.log(ratio) * AFFINITY_STEPS_PER_NAT)));
+  const lemmaCounts = new Map();
+  for (const { headwordId, count } of readings) {
+    lemmaCounts.set(headwordId, (lemmaCounts.get(headwordId) ?? 0) + count);
+  }
+  for (const { first, second, count } of lemmaPairs) {
+    const bonus = bonusOf(first, count - LEMMA_DISCOUNT, lemmaCounts.get(second.headwordId));
+    first.pairs.push([lemmaPairCode(second.headwordId), bonus]);
+    isPaired.add(first);
+  }
+  for (const reading of readings) {
+    reading.backoff = Math.log(reading.count / reading.left);
+    if (!isPaired.has(reading)) reading.rank = 0;
+  }
   return { classTags, affinities: Int8Array.from(ratios, toSteps) };
 }

@@ -1,8 +1,10 @@
 // What the splitter needs to know of each attested form: its counts, whether only the Veda has it,
 // and whether its letters are as a rule two words.
 import { join } from '../../../sanskrit/sandhi/join.js';
+import { withClassNasals } from '../../../sanskrit/sandhi/pausa.js';
 import { isMember } from '../../../sanskrit/tags.js';
 import { countsByRole } from './attested.js';
+import { countLemmaPairs } from './neighbours.js';
 
 const VEDIC_TEXTS =
   /^(Ṛgveda|Atharvaveda|Maitrāyaṇī|Kāṭhakasaṃ|Taittirīya(saṃ|brā)|Vājasaneyi)|brāhmaṇa$|śrautasūtra$/i;
@@ -11,6 +13,7 @@ const VEDIC_TEXTS =
 // as members of a compound (mahā-bāho), or as words of a phrase (ca api, not the rare cāpin).
 const AS_COMPOUND = Number(process.env.AC ?? 1);
 const AS_PHRASE = Number(process.env.AP ?? 10);
+const AS_LEMMA = Number(process.env.AL ?? 1);
 const UNSEEN_COUNT = 0.5;
 
 function formsOutsideVeda({ chapters, sentenceEnds }, { readings, readingOfWord }) {
@@ -46,12 +49,25 @@ function joinedPairs({ startsToken }, { readings, readingOfWord }) {
   return spellings;
 }
 
+/** The ids of the headwords that the corpus has more often as two members than whole. */
+export function mostlySplitHeadwords(corpus, attested, headwords) {
+  const keys = new Map(headwords.map(({ id, key }) => [id, withClassNasals(key)]));
+  const counts = new Map();
+  for (const { first, second, count } of countLemmaPairs(corpus, attested)) {
+    const key = join(first.form, keys.get(second.headwordId));
+    counts.set(key, (counts.get(key) ?? 0) + count);
+  }
+  const isMostlySplit = ({ id, pos, count }) => pos !== 'verb' && counts.get(keys.get(id)) > count * AS_LEMMA;
+  return new Set(headwords.filter(isMostlySplit).map(({ id }) => id));
+}
+
 /** A Map from a form to { asWord, asMember, parts, isVedic }, for buildAutomaton. */
-export function summariesOf(corpus, attested) {
+export function summariesOf(corpus, attested, mostlySplit) {
   const laterForms = formsOutsideVeda(corpus, attested);
   const summaries = new Map();
   for (const [form, readings] of Map.groupBy(attested.readings, (reading) => reading.form)) {
-    summaries.set(form, { ...countsByRole(readings), isVedic: !laterForms.has(form) });
+    const parts = !process.env.NOATT && readings.every(({ headwordId }) => mostlySplit.has(headwordId)) ? 2 : 1;
+    summaries.set(form, { ...countsByRole(readings), parts, isVedic: !laterForms.has(form) });
   }
   for (const [form, { compound, phrase }] of joinedPairs(corpus, attested)) {
     const summary = summaries.get(form) ?? { asWord: 0, asMember: 0 };

@@ -4,7 +4,7 @@ import { ATTESTED_FORM_SCHEMA } from '../../../storage/schema/forms.js';
 import { attestedReadings } from '../forms/attested.js';
 import { buildAutomaton } from '../forms/buildAutomaton.js';
 import { learnNeighbours } from '../forms/neighbours.js';
-import { summariesOf } from '../forms/summaries.js';
+import { mostlySplitHeadwords, summariesOf } from '../forms/summaries.js';
 
 export const needs = ['corpus', 'corpus-forms', 'headwords', 'stems'];
 
@@ -24,15 +24,16 @@ function learnFromCorpus({ resultOf, tables }, headwords, stems) {
     'attested_form',
     [...byForm.keys()].sort().map((key) => ({ key, readings: packReadings(byForm.get(key)) })),
   );
-  return summariesOf(corpus, attested);
+  const mostlySplit = mostlySplitHeadwords(corpus, attested, headwords.headwords);
+  return { summaries: summariesOf(corpus, attested, mostlySplit), mostlySplit };
 }
 
 function build(stage, learn) {
   const [headwords, stems] = [stage.resultOf('headwords'), stage.resultOf('stems')];
   stage.tables.create(ATTESTED_FORM_SCHEMA);
-  const summaries = learn(stage, headwords, stems);
-  writeModel(stage.tables, { automaton: buildAutomaton(stems, headwords.headwords, summaries) });
+  const learnt = learn(stage, headwords, stems);
+  writeModel(stage.tables, { automaton: buildAutomaton(stems, headwords.headwords, learnt) });
 }
 
 export const run = (stage) => build(stage, learnFromCorpus);
-export const runStarter = (stage) => build(stage, () => new Map());
+export const runStarter = (stage) => build(stage, () => ({ summaries: new Map(), mostlySplit: new Set() }));

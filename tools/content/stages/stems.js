@@ -6,13 +6,15 @@ import { packStemEntries } from '../../../services/forms/records.js';
 import { STEM_SCHEMA } from '../../../storage/schema/forms.js';
 import { collectStems } from '../forms/collectStems.js';
 import { readDeclension } from '../schemes/readEndings.js';
+import { inflectVerbs } from '../verbs/inflectVerbs.js';
 
-export const needs = ['headwords'];
+export const needs = ['headwords', 'verbs'];
 export const files = ['schemes/endings'];
 
 export function run({ resultOf, tables }) {
   const declension = readDeclension();
-  const { stems, endingSets } = collectStems(resultOf('headwords').headwords, [], declension);
+  const verbs = inflectVerbs(resultOf('verbs'), declension);
+  const { stems, endingSets } = collectStems(resultOf('headwords').headwords, verbs, declension);
 
   const byKey = Map.groupBy(stems, ({ key }) => key);
   const usedSets = [...new Set(stems.map(({ endingSet }) => endingSet))].sort((a, b) => a - b);
