@@ -3,6 +3,8 @@ import { CITATION } from './paragraph.js';
 
 const LONG_PARAGRAPH = 260;
 const LONG_LINE = 420;
+const SHORT_FORMS = 60;
+const OPENS_DERIVED = /^ ?(?:Caus|Desid|Intens)\./;
 const DERIVED_VERB = /(?<=\) \.) (?=(?:Caus|Desid|Intens)\. ⟦)/;
 // The edition writes some accents as a digit after the letter: DivyA7v. is Divyâv.
 const ACCENT_CODES = {
@@ -79,22 +81,45 @@ function cutAt(text, deepest, shortest) {
   return [...lines, text.slice(start)];
 }
 
-// A verb's first meaning follows its forms with no stop between them.
-function cutBeforeMeaning(line) {
-  const start =
-    line.length > LONG_PARAGRAPH / 2 ? line.search(/(?<=[)\]⟧.] ?,? )to (?![^(]*\))/) : -1;
-  return start > 60 ? [line.slice(0, start), line.slice(start)] : [line];
+// A verb's forms, however many, stay on one line up to its first meaning, so that they can be folded.
+function verbLines(text) {
+  const lines = [];
+  for (const clause of cutAt(text, 0, 12).flatMap((line) => line.split(DERIVED_VERB))) {
+    const start = meaningStart(clause);
+    const last = lines.at(-1);
+    const goesOn = last?.isForms && !OPENS_DERIVED.test(clause);
+    if (start >= 0 && start < SHORT_FORMS && !goesOn) {
+      lines.push({ text: clause });
+      continue;
+    }
+    const forms = start < 0 ? clause : clause.slice(0, start);
+    const isForms = start >= 0 || !last || goesOn || OPENS_DERIVED.test(clause);
+    if (goesOn) last.text += `;${forms}`;
+    else lines.push({ text: forms, isForms });
+    if (start >= 0) lines.push({ text: clause.slice(start) });
+  }
+  return lines;
+}
+
+function meaningStart(clause) {
+  let depth = 0;
+  for (const { 0: mark, index } of clause.matchAll(
+    /[()[\]]|(?<=^ ?|[^a-z ] ?)“?\bto (?=[a-z(])/g,
+  )) {
+    if (mark === '(' || mark === '[') depth++;
+    else if (mark === ')' || mark === ']') depth--;
+    else if (depth <= 0) return index;
+  }
+  return -1;
 }
 
 /** A verb's senses each get a line; so do the clauses of any long paragraph. */
 export function linesOf(text, isVerb) {
-  let lines = [text];
-  if (isVerb)
-    lines = cutAt(text, 0, 12)
-      .flatMap((line) => line.split(DERIVED_VERB))
-      .flatMap(cutBeforeMeaning);
-  else if (text.length > LONG_PARAGRAPH) lines = cutAt(text, 0, 70);
+  const clauses = () => (text.length > LONG_PARAGRAPH ? cutAt(text, 0, 70) : [text]);
+  const lines = isVerb ? verbLines(text) : clauses().map((clause) => ({ text: clause }));
   return lines
-    .flatMap((line) => (line.length > LONG_LINE ? cutAt(line, 1, 160) : line))
-    .map((line) => line.replace(/^[ ,;:.]+|[ ,:]+$/g, ''));
+    .flatMap(({ text: line, isForms }) =>
+      line.length > LONG_LINE && !isForms ? cutAt(line, 1, 160) : line,
+    )
+    .map((line) => line.replace(/^[ ,;:.]+|[ ,;:]+$/g, ''));
 }

@@ -1,12 +1,23 @@
-// Every headword, in the shape that the lexicon stage gives. It holds no glosses, so that a
-// corrected translation does not rebuild the stages that need it.
+// Every headword, in the shape that the lexicon stage gives. Only the volumes' own words carry a
+// gloss, so that a corrected translation does not rebuild the stages that need this one.
+import { joinLeftovers } from '../lexicon/leftovers.js';
+import { setFrequencies } from '../lexicon/frequency.js';
 import { readVocabulary } from '../vocabulary/readVocabulary.js';
 
-export const needs = ['lexicon'];
+export const needs = ['corpus', 'lexicon', 'volumes'];
 export const starterFiles = ['vocabulary'];
 
 export function run({ resultOf }) {
-  const { headwords, headwordOfType, lemmaHeadwordOfType } = resultOf('lexicon');
+  const corpus = resultOf('corpus');
+  const { headwords: base, headwordOfType, lemmaHeadwordOfType } = resultOf('lexicon');
+  const { extraHeadwords, masks } = resultOf('volumes');
+  for (const headword of base) headword.dictionaries |= masks.get(headword.id);
+  for (const [index, id] of joinLeftovers(corpus, lemmaHeadwordOfType, extraHeadwords)) {
+    lemmaHeadwordOfType[index] = id;
+    headwordOfType[index] ||= id;
+  }
+  const headwords = [...base, ...extraHeadwords];
+  setFrequencies(headwords, corpus.types, headwordOfType);
   return { headwords, headwordOfType, lemmaHeadwordOfType };
 }
 

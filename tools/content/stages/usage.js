@@ -3,26 +3,34 @@ import { USAGE_SCHEMA } from '../../../storage/schema/headwords.js';
 import { featuresOf } from '../corpus/features.js';
 import { addCount, commonestFirst } from '../lexicon/lemmas.js';
 
-export const needs = ['corpus', 'headwords'];
+export const needs = ['corpus', 'corpus-forms', 'headwords'];
 
 const FORMS_SHOWN = 6;
 const TEXTS_SHOWN = 5;
 // One use in a short text is a high rate by chance, so texts are ranked as if this much longer.
 const RATE_DAMPING_WORDS = 10000;
 
-function formsByHeadword(
-  { types },
-  { headwords, headwordOfType, lemmaHeadwordOfType },
-  featuresId,
-) {
+// For each type, the uses of each of its spellings in the written text.
+function spellingsOfTypes({ types, words }, { forms, formOfWord }) {
+  const spellings = types.map(() => new Map());
+  words.forEach((type, index) => {
+    if (formOfWord[index] >= 0) addCount(spellings[type], forms[formOfWord[index]], 1);
+  });
+  return spellings;
+}
+
+function formsByHeadword({ types }, spellings, joined, featuresId) {
+  const { headwords, headwordOfType, lemmaHeadwordOfType } = joined;
   const byId = new Map(headwords.map((headword) => [headword.id, headword]));
   const forms = new Map();
   types.forEach((type, index) => {
     const id = headwordOfType[index];
-    if (!id || !type.form) return;
+    if (!id) return;
     if (!forms.has(id)) forms.set(id, new Map());
-    const features = featuresOf(type, byId.get(lemmaHeadwordOfType[index]));
-    addCount(forms.get(id), `${type.form} ${featuresId(features)}`, type.count);
+    for (const [form, count] of spellings[index]) {
+      const features = featuresOf({ ...type, form }, byId.get(lemmaHeadwordOfType[index]));
+      addCount(forms.get(id), `${form} ${featuresId(features)}`, count);
+    }
   });
   return (id) =>
     commonestFirst(forms.get(id) ?? [])
@@ -64,7 +72,12 @@ export function run({ resultOf, tables }) {
     if (!featureIds.has(json)) featureIds.set(json, featureIds.size);
     return featureIds.get(json);
   }
-  const formsOf = formsByHeadword(corpus, joined, featuresId);
+  const formsOf = formsByHeadword(
+    corpus,
+    spellingsOfTypes(corpus, resultOf('corpus-forms')),
+    joined,
+    featuresId,
+  );
   const textsOf = textsByHeadword(corpus, joined, titles);
   const ids = joined.headwords.filter(({ count }) => count > 0).map(({ id }) => id);
 
