@@ -33,7 +33,9 @@ export const ORTHOGRAPHIC_RULES = [
 /** Spelling by ear, in Latin letters or in Russian. */
 export const POPULAR_RULES = [
   [/shh?|S/g, ['S', 'z']],
-  [/r[iu]|ree|rri/g, ['f']],
+  [/r[iu]|ree/g, ['f', 'F']],
+  [/rri/g, ['f']],
+  [/li(?=p)/g, ['x']],
   [/C/g, ['c']],
   [/c?Ch|CCh?|cc/g, ['C', 'cC']],
   [/CC/g, ['cc']],
