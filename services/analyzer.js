@@ -32,7 +32,8 @@ function* splitAll(automaton, tokens) {
   for (const token of tokens) token.splits = yield* splitsOf(automaton, token);
 }
 
-export function createAnalyzer({ forms, headwords }) {
+/** `ranksByParts` is false only in the benchmark, to score a ranking by frequency alone. */
+export function createAnalyzer({ forms, headwords, ranksByParts = !globalThis.P?.lik }) {
   let contextModel;
 
   async function loadModel() {
@@ -40,6 +41,7 @@ export function createAnalyzer({ forms, headwords }) {
       forms.automaton(),
       forms.modelPart('classTags'),
       forms.modelPart('affinities'),
+      forms.prepare(),
     ]);
     contextModel ??= createContextModel(
       classTags && new Int32Array(classTags),
@@ -53,7 +55,9 @@ export function createAnalyzer({ forms, headwords }) {
     const { automaton, weighInContext } = await loadModel();
     const inSlices = createSlicer();
     await inSlices(splitAll(automaton, tokens));
-    const edges = tokens.flatMap(({ splits }) => splits.flatMap((split) => split.edges));
+    const splits = tokens.flatMap((token) => token.splits);
+    if (!ranksByParts) for (const split of splits) split.parts = 0;
+    const edges = splits.flatMap((split) => split.edges);
     const readings = await forms.readingsOf(new Set(edges.map(({ form }) => form)));
     await inSlices(weighInContext(tokens, readings));
 

@@ -16,7 +16,6 @@ const bufferOf = (bytes) =>
   bytes.byteLength === bytes.buffer.byteLength ? bytes.buffer : bytes.slice().buffer;
 
 export function createForms({ content, headwords }) {
-  const readingsOf = createReadingFinder(content);
   const modelParts = new Map();
 
   /** One of the analyzer's large tables, as an ArrayBuffer, read once; null if there is none. */
@@ -32,7 +31,9 @@ export function createForms({ content, headwords }) {
     return modelParts.get(name);
   }
 
-  const automaton = async () => new Uint32Array(await modelPart('automaton'));
+  const automaton = async () => new Uint32Array(await modelPart('forms'));
+  const stems = async () => new Uint32Array(await modelPart('stems'));
+  const readingsOf = createReadingFinder(content, stems);
 
   async function lookupSpellings(spellingsByKey) {
     const readings = await readingsOf(new Set([...spellingsByKey.values()].flat()));
@@ -59,8 +60,8 @@ export function createForms({ content, headwords }) {
     modelPart,
     automaton,
 
-    /** Loads what lookupPlain needs. */
-    prepare: automaton,
+    /** Loads the automata ahead of their first use. */
+    prepare: () => Promise.all([automaton(), stems()]),
 
     /** A Map from each known key to [{ key, headwordId, lemma, features, count }], best first. */
     lookup: (keys) => lookupSpellings(new Map(keys.map((key) => [key, indexedSpellings(key)]))),

@@ -3,7 +3,7 @@
 // A rule says how the end of one word and the first sound of the next are written: 'aH>o' before
 // 'g' turns rāmaḥ gacchati into rāmo gacchati. `onset` is how that first sound is written, where
 // it changes; if it is '', the two words fuse and no space can part them. A `rare` rule is one of
-// two options, or a spelling, that texts seldom take.
+// two options, or a spelling, that texts seldom take; an `unspaced` one is rare before a space.
 
 const VOWELS = 'aAiIuUfFxeEoO';
 const VOICELESS = 'kKcCwWtTpPSzs';
@@ -110,13 +110,18 @@ const STOP_RULES = [
 
 const NASAL_RULES = [
   rule('8.3.23', 'm becomes anusvāra before a consonant', 'm>M', CONSONANTS),
-  rule('8.4.59', 'anusvāra may become the class nasal', 'm>N', 'kKgG'),
-  rule('8.4.59', 'anusvāra may become the class nasal', 'm>Y', 'cCjJ'),
-  rule('8.4.59', 'anusvāra may become the class nasal', 'm>R', 'wWqQ'),
-  rule('8.4.59', 'anusvāra may become the class nasal', 'm>n', 'tTdDn'),
+  rule('8.4.59', 'anusvāra may become the class nasal', 'm>N', 'kKgG', { unspaced: true }),
+  rule('8.4.59', 'anusvāra may become the class nasal', 'm>Y', 'cCjJ', { unspaced: true }),
+  rule('8.4.59', 'anusvāra may become the class nasal', 'm>R', 'wWqQ', { unspaced: true }),
+  rule('8.4.59', 'anusvāra may become the class nasal', 'm>n', 'tTdDn', { unspaced: true }),
   rule('8.4.59', 'anusvāra may become the class nasal', 'm>m', 'pPbBm'),
   rule('8.3.23', 'm stays before a vowel', 'm>m', VOWELS),
-  rule('8.3.32', 'a nasal doubles after a short vowel', 'an>ann in>inn un>unn aN>aNN', VOWELS),
+  rule(
+    '8.3.32',
+    'a nasal doubles after a short vowel',
+    'an>ann in>inn un>unn aN>aNN aR>aRR',
+    VOWELS,
+  ),
   rule('8.3.32', 'a nasal stays after a long vowel', 'An>An In>In Un>Un Fn>Fn AN>AN', VOWELS),
   rule('6.3.74', 'the prefix an- stays', 'an>an', VOWELS, { words: ['an'] }),
   rule('8.3.9', 'ān may be nasalised in the Veda', 'An>AM', VOWELS, RARE),
@@ -132,7 +137,8 @@ const NASAL_RULES = [
   rule('8.4.60', 'n becomes a nasal l', 'n>M n>l', 'l', RARE),
   rule('8.3.30', 'n may take t before s', 'n>nt', 's', RARE),
   rule('8.3.7', 'n stays elsewhere', 'n>n', 'kKgGdDnpPbBmyrvzsh'),
-  rule('8.3.28', 'ṅ, ṇ and l stay', same('NRl'), CONSONANTS),
+  rule('8.3.28', 'ṅ and ṇ stay before a consonant', same('NR'), CONSONANTS),
+  rule('6.1.72', 'l stays', 'l>l', VOWELS + CONSONANTS),
 ];
 
 export const RULES = [...VOWEL_RULES, ...VISARGA_RULES, ...STOP_RULES, ...NASAL_RULES];
@@ -143,5 +149,6 @@ export const PAUSE_RULES = [
   rule('8.3.15', 'final s and r become visarga', visargaTo('H'), ''),
   rule('8.4.56', 'a final stop may be voiced', 'k>g w>q t>d p>b', '', RARE),
   rule('8.2.66', 'a final s or r is left as it is', `${visargaAfter(VOWELS, 's')} ar>ar`, '', RARE),
+  rule('8.2.30', 'a stem is cited as it is', 'k>c k>j k>S k>h w>j w>S w>z w>h t>D p>B', '', RARE),
   rule('8.3.23', 'a final m is written as anusvāra', 'm>M', '', RARE),
 ];

@@ -1,8 +1,8 @@
-// Every known form, as a minimal automaton in one Uint32Array that is used just as it is stored.
+// A set of words, as a minimal automaton in one Uint32Array that is used just as it is stored.
 //
 // A node is the index of its first edge. An edge has a letter's code in bits 0-6, "last edge of its
 // node" in bit 7, and the node that it leads to above them. Where a form ends, the node's first
-// edge has code 0 and holds the form's summary in place of a node.
+// edge has code 0 and holds a number for it in place of a node: for a form, its summary.
 
 export const ROOT = 1;
 export const LAST_EDGE = 0x80;

@@ -29,7 +29,7 @@ export function* candidateSplits(automaton, token) {
     const name = edges.map(({ form }) => form).join(' ');
     const score = sum(edges, 'score');
     if (splits.has(name) || (edges.length > 1 && score < leastScore)) continue;
-    splits.set(name, { edges, parts: P.lik ? 0 : sum(edges, 'parts'), score });
+    splits.set(name, { edges, parts: sum(edges, 'parts'), score });
   }
   return [...splits.values()];
 }

@@ -33,7 +33,8 @@ function matchesFrom(sounds, place, node, cost, isWanted, found) {
 /** How well a junction ends a token, given what follows it; Infinity if it does not fit at all. */
 function endingCost(junction, { nextSounds, mayPause }) {
   if (junction.initial) {
-    return nextSounds.includes(junction.onset[0]) ? ruleCost(junction) : Infinity;
+    if (!nextSounds.includes(junction.onset[0])) return Infinity;
+    return junction.rule.unspaced ? RARE_RULE_COST : ruleCost(junction);
   }
   if (mayPause) return 0;
   return junction.rule.rare ? Infinity : NO_SANDHI_COST;
@@ -97,7 +98,6 @@ export function* buildLattice(automaton, token) {
     for (const junction of junctions) {
       if (junction.rule.words && !appliesTo(junction, form)) continue;
       applies ||= !junction.rule.rare || !junction.initial;
-      // Some words lose their visarga even before a pause.
       fit = Math.min(fit, endingCost(junction, token));
     }
     const isLoose = fit === Infinity;

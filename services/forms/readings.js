@@ -1,68 +1,43 @@
-// The readings of forms: those that the corpus has, and those that a stem and an ending make.
+// The readings of forms: those that the corpus has, and those that the grammar makes.
 import { MASKS } from '../../sanskrit/tags.js';
-import { LONGEST_ENDING, newReading, unpackReadings, unpackStemEntries } from './records.js';
-import { createTableCache } from './tableCache.js';
+import { createGenerator } from './generated.js';
+import { newReading, unpackReadings } from './records.js';
 
-const shortestStem = (form) => Math.max(0, form.length - LONGEST_ENDING);
+const ATTESTED = `SELECT key, readings FROM attested_form WHERE key IN (SELECT value FROM json_each(?))`;
+const MAX_CACHED_FORMS = 5000;
 
-// The corpus and the dictionary may call one word a noun and an adjective.
-const isSameReading = (reading, headwordId, tag) =>
-  reading.headwordId === headwordId && ((reading.tag ^ tag) & ~MASKS.pos) === 0;
-
-function addGenerated(readings, { headwordId, tag, lemmaCount }, endingTag) {
-  const wholeTag = tag | endingTag;
-  let reading = readings.find((known) => isSameReading(known, headwordId, wholeTag));
-  if (!reading) readings.push((reading = newReading(headwordId, wholeTag)));
+function addGenerated(readings, { headwordId, lemmaCount }, tag) {
+  // The corpus and the dictionary may call one word a noun and an adjective.
+  const isSame = (known) =>
+    known.headwordId === headwordId && ((known.tag ^ tag) & ~MASKS.pos) === 0;
+  let reading = readings.find(isSame);
+  if (!reading) readings.push((reading = newReading(headwordId, tag)));
   reading.lemmaCount = lemmaCount;
   reading.isRegular = true;
 }
 
-/** Adds what the grammar makes of a form, given Maps of stems' entries and of sets of endings. */
-export function addGeneratedReadings(readings, form, stems, endingSets) {
-  for (let end = shortestStem(form); end <= form.length; end++) {
-    const entries = stems.get(form.slice(0, end));
-    if (!entries) continue;
-    const ending = form.slice(end);
-    for (const entry of entries) {
-      const tags = endingSets.get(entry.endingSet).get(ending);
-      if (tags) for (const tag of tags) addGenerated(readings, entry, tag);
-    }
-  }
-  return readings;
-}
-
 const commonestFirst = (a, b) => b.count - a.count || b.lemmaCount - a.lemmaCount;
 
-/** Returns a function from indexed forms to a Map of each one's readings (records.js). */
-export function createReadingFinder(content) {
-  const cacheOf = (table, key, column, unpack) =>
-    createTableCache(content, { table, key, column, unpack });
-  const readAttested = cacheOf('attested_form', 'key', 'readings', unpackReadings);
-  const readStems = cacheOf('stem', 'key', 'entries', unpackStemEntries);
-  const readEndingSets = cacheOf(
-    'ending_set',
-    'id',
-    'endings',
-    (json) => new Map(JSON.parse(json)),
-  );
+/** Returns a function from indexed forms to a Map that has each one's readings (records.js). */
+export function createReadingFinder(content, stemAutomaton) {
+  const generate = createGenerator(content, stemAutomaton);
+  let cache = new Map();
 
   return async (forms) => {
-    const stemKeys = new Set();
-    for (const form of forms) {
-      for (let end = shortestStem(form); end <= form.length; end++)
-        stemKeys.add(form.slice(0, end));
+    if (cache.size > MAX_CACHED_FORMS) cache = new Map();
+    const known = cache;
+    const missing = [...forms].filter((form) => !known.has(form));
+    if (missing.length === 0) return known;
+    const [rows, generated] = await Promise.all([
+      content.all(ATTESTED, [JSON.stringify(missing)]),
+      generate(missing),
+    ]);
+    for (const form of missing) known.set(form, []);
+    for (const { key, readings } of rows) known.set(key, unpackReadings(readings));
+    for (const match of generated) {
+      for (const tag of match.tags) addGenerated(known.get(match.form), match, tag);
     }
-    const [attested, stems] = await Promise.all([readAttested(forms), readStems(stemKeys)]);
-    const setIds = new Set();
-    for (const key of stemKeys) stems.get(key)?.forEach(({ endingSet }) => setIds.add(endingSet));
-    const endingSets = await readEndingSets(setIds);
-
-    const found = new Map();
-    for (const form of forms) {
-      const readings = attested.get(form)?.slice() ?? [];
-      addGeneratedReadings(readings, form, stems, endingSets);
-      found.set(form, readings.sort(commonestFirst));
-    }
-    return found;
+    for (const form of missing) known.get(form).sort(commonestFirst);
+    return known;
   };
 }

@@ -1,13 +1,9 @@
-// The packed columns of the form index: runs of variable-length integers, seven bits to a byte.
+// The readings of an attested form, packed as a run of variable-length integers, seven bits to a byte.
 //
 // A reading is { headwordId, tag, count, rank, lemma, backoff, pairs }. `lemma` is kept only where
 // there is no headword. `rank` numbers the readings that have known neighbours, commonest first,
 // and a pair of neighbours is kept with the rarer of the two, so that common words stay small.
-// A stem's entry is { headwordId, tag, endingSet, lemmaCount }.
 import { isMember } from '../../sanskrit/tags.js';
-
-/** No ending is longer, which bounds the stems to look for. */
-export const LONGEST_ENDING = 9;
 
 const PAIR_BYTES = 4;
 const LEMMA_CODES = 2 ** 23;
@@ -115,22 +111,4 @@ export function pairBonus(first, second) {
       : bonusOf(second.pairs, pairCode(first.rank, true));
   if (ofForm || !isMember(first.tag)) return ofForm;
   return bonusOf(first.pairs, lemmaPairCode(second.headwordId));
-}
-
-export function packStemEntries(entries) {
-  const bytes = [];
-  for (const { headwordId, tag, endingSet, lemmaCount } of entries) {
-    for (const number of [headwordId, tag, endingSet, lemmaCount]) pushNumber(bytes, number);
-  }
-  return Uint8Array.from(bytes);
-}
-
-export function unpackStemEntries(bytes) {
-  const reader = readerOf(bytes);
-  const { next } = reader;
-  const entries = [];
-  while (reader.offset < bytes.length) {
-    entries.push({ headwordId: next(), tag: next(), endingSet: next(), lemmaCount: next() });
-  }
-  return entries;
 }

@@ -1,23 +1,22 @@
-const MAX_CACHED_KEYS = 20000;
+const MAX_CACHED_KEYS = 10000;
 
 /**
- * Reads one column of a table by key, many keys in one query, and remembers the answers.
- * Resolves to a Map that has every key asked for: the unpacked value, or null if there is no row.
+ * Reads rows by key, many keys in one query, and remembers the answers. `sql` takes the keys as a
+ * JSON array and names them `key`; `add` folds a row into its key's value, which starts as null.
+ * Resolves to a Map that has every key asked for.
  */
-export function createTableCache(content, { table, key, column, unpack }) {
-  const sql = `SELECT ${key} AS key, ${column} AS data FROM ${table}
-    WHERE ${key} IN (SELECT value FROM json_each(?))`;
+export function createTableCache(content, sql, add) {
   let cache = new Map();
 
   return async (keys) => {
     if (cache.size > MAX_CACHED_KEYS) cache = new Map();
     const known = cache;
     const missing = [];
-    for (const wanted of keys) if (!known.has(wanted)) missing.push(wanted);
+    for (const key of keys) if (!known.has(key)) missing.push(key);
     if (missing.length === 0) return known;
     const rows = await content.all(sql, [JSON.stringify(missing)]);
-    for (const wanted of missing) known.set(wanted, null);
-    for (const row of rows) known.set(row.key, unpack(row.data));
+    for (const key of missing) known.set(key, null);
+    for (const row of rows) known.set(row.key, add(row, known.get(row.key)));
     return known;
   };
 }

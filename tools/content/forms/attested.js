@@ -1,7 +1,6 @@
 // The readings that the corpus has: each distinct form with its headword and tag, and the running
 // text as a sequence of them.
 import { isMember, MASKS, packTag, unpackTag } from '../../../sanskrit/tags.js';
-import { addGeneratedReadings } from '../../../services/forms/readings.js';
 import { featuresOf, posOf } from '../corpus/features.js';
 
 const VOWEL_FIRST = /^[aAiIuUfFxeEoO]/;
@@ -13,7 +12,7 @@ const MOSTLY_JOINED = 0.5;
 
 const INFLECTION = MASKS.case | MASKS.number | MASKS.gender | MASKS.person | MASKS.compound;
 const VERBAL_WEIGHTS = { verbForm: 8, tense: 4, voice: 2, derivation: 1 };
-const PASTS = ['past', 'perfect', 'aorist', 'injunctive'];
+const PASTS = ['past', 'imperfect', 'perfect', 'aorist', 'injunctive'];
 
 /** The grammar's own tag for a verb form, where it has one for what the corpus means. */
 function createVerbTagger({ stems, endingSets }) {
@@ -21,7 +20,14 @@ function createVerbTagger({ stems, endingSets }) {
     stems.filter(({ tag }) => unpackTag(tag).pos === 'verb'),
     ({ key }) => key,
   );
-  const setsById = new Map(endingSets.entries());
+  const tagsOf = (form, id) =>
+    Array.from(form, (_, index) => index + 1).flatMap((end) =>
+      (stemsByKey.get(form.slice(0, end)) ?? [])
+        .filter(({ headwordId }) => headwordId === id)
+        .flatMap(({ tag, endingSet }) =>
+          (endingSets[endingSet].get(form.slice(end)) ?? []).map((ending) => tag | ending),
+        ),
+    );
   const period = (tag) => {
     const { tense } = unpackTag(tag).features;
     return PASTS.includes(tense) ? 'past' : tense;
@@ -32,9 +38,7 @@ function createVerbTagger({ stems, endingSets }) {
         (sum, [name, weight]) => sum + ((other ^ tag) & MASKS[name] ? 0 : weight),
         0,
       );
-    const tags = addGeneratedReadings([], form, stemsByKey, setsById)
-      .filter((reading) => reading.headwordId === headwordId)
-      .map((reading) => reading.tag)
+    const tags = tagsOf(form, headwordId)
       .filter((other) => ((other ^ tag) & (INFLECTION | MASKS.verbForm)) === 0)
       .filter((other) => !(tag & MASKS.person) || period(other) === period(tag));
     return tags.sort((a, b) => likeness(b) - likeness(a))[0] ?? tag;

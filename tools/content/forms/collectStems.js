@@ -3,17 +3,13 @@
 import { CASES, NUMBERS } from '../../../sanskrit/features.js';
 import { joinWithRetroflexion } from '../../../sanskrit/internalSandhi.js';
 import { pausaForms, withClassNasals } from '../../../sanskrit/sandhi/pausa.js';
-import { packTag } from '../../../sanskrit/tags.js';
+import { MASKS, packTag } from '../../../sanskrit/tags.js';
+import { lemmaCountOf } from '../../../services/forms/stemRecords.js';
 import { createEndingSets } from './endingSets.js';
 
 // Declension looks no further back than this, but for an r or ṣ that makes a later n retroflex.
 const SOUNDS_BEFORE_TAIL = 2;
 const PRESENT_SYSTEM = ['present', 'imperative', 'optative'];
-
-// The starter content has no counts, only their scores: 0 to 100 on a log scale up to about this.
-const HIGHEST_COUNT = 200000;
-const countOf = ({ count, frequency }) =>
-  count || Math.round(HIGHEST_COUNT ** (frequency / 100) - 1);
 
 const isWord = (key) => /^[a-zA-Z]+$/.test(key);
 
@@ -75,7 +71,7 @@ export function collectStems(headwords, verbs, declension) {
   const stems = [];
 
   function add(headword, tag, factors) {
-    const lemmaCount = countOf(headword);
+    const lemmaCount = lemmaCountOf(headword);
     for (const [key, group] of Map.groupBy(factors, ({ stem }) => stem)) {
       const ids = [...new Set(group.map(({ endingSet }) => endingSet))];
       const endingSet = ids.reduce((first, second) => endingSets.union(first, second));
@@ -96,10 +92,11 @@ export function collectStems(headwords, verbs, declension) {
   for (const { headwordId, forms, participles } of verbs) {
     const headword = byId.get(headwordId);
     const families = Map.groupBy(forms, ({ features }) => familyOf(features));
-    const factors = [...families.values()].flatMap((family) =>
-      endingSets.factor(family.map(({ form, features }) => [pausaForms(form)[0], tagOf(features)])),
-    );
-    add(headword, verbTag, factors);
+    for (const family of families.values()) {
+      const derivation = tagOf(family[0].features) & MASKS.derivation;
+      const tagged = ({ form, features }) => [pausaForms(form)[0], tagOf(features) ^ derivation];
+      add(headword, verbTag | derivation, endingSets.factor(family.map(tagged)));
+    }
     for (const [tag, group] of Map.groupBy(participles, ({ features }) => tagOf(features))) {
       add(headword, verbTag | tag, group.flatMap(decline));
     }

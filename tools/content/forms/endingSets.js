@@ -1,5 +1,7 @@
 // Factors lists of forms into stems and sets of endings, so that words that inflect alike share a set.
-import { LONGEST_ENDING } from '../../../services/forms/records.js';
+
+// Forms that differ in more than this have different stems.
+const LONGEST_ENDING = 9;
 
 function sharedLength(forms) {
   const [[first]] = forms;

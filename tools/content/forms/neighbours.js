@@ -94,8 +94,12 @@ export function learnNeighbours(corpus, attested) {
   const { size, classOf } = createClassifier(classTags);
   const ratios = classRatios(corpus, readingOfWord, readings.map(classOf), size);
 
-  const pairs = countPairs(corpus, attested, (_, next) => next).filter(({ count }) => count >= LEAST_PAIR_COUNT).toArray();
-  const lemmaPairs = countLemmaPairs(corpus, attested).filter(({ first, count }) => first.rank && count >= LEAST_LEMMA_PAIR_COUNT).toArray();
+  const pairs = countPairs(corpus, attested, (_, next) => next)
+    .filter(({ count }) => count >= LEAST_PAIR_COUNT)
+    .toArray();
+  const lemmaPairs = countLemmaPairs(corpus, attested)
+    .filter(({ first, count }) => first.rank && count >= LEAST_LEMMA_PAIR_COUNT)
+    .toArray();
   // What is left of each reading's count for the words that it is not known to precede.
   for (const reading of readings) reading.left = reading.count;
   for (const { first, count } of pairs) if (!isMember(first.tag)) first.left -= count - DISCOUNT;

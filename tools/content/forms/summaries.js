@@ -16,6 +16,8 @@ const AS_PHRASE = Number(process.env.AP ?? 10);
 const AS_LEMMA = Number(process.env.AL ?? 1);
 const UNSEEN_COUNT = 0.5;
 
+const joined = (first, second) => withClassNasals(join(first, second));
+
 function formsOutsideVeda({ chapters, sentenceEnds }, { readings, readingOfWord }) {
   const forms = new Set();
   const isSeen = new Uint8Array(readings.length);
@@ -42,7 +44,7 @@ function joinedPairs({ startsToken }, { readings, readingOfWord }) {
   const spellings = new Map();
   for (const [pair, count] of counts) {
     const [first, second] = [Math.floor(pair / readings.length), pair % readings.length];
-    const spelling = join(readings[first].form, readings[second].form);
+    const spelling = joined(readings[first].form, readings[second].form);
     if (!spellings.has(spelling)) spellings.set(spelling, { compound: 0, phrase: 0 });
     spellings.get(spelling)[isMember(readings[first].tag) ? 'compound' : 'phrase'] += count;
   }
@@ -54,10 +56,11 @@ export function mostlySplitHeadwords(corpus, attested, headwords) {
   const keys = new Map(headwords.map(({ id, key }) => [id, withClassNasals(key)]));
   const counts = new Map();
   for (const { first, second, count } of countLemmaPairs(corpus, attested)) {
-    const key = join(first.form, keys.get(second.headwordId));
+    const key = joined(first.form, keys.get(second.headwordId));
     counts.set(key, (counts.get(key) ?? 0) + count);
   }
-  const isMostlySplit = ({ id, pos, count }) => pos !== 'verb' && counts.get(keys.get(id)) > count * AS_LEMMA;
+  const isMostlySplit = ({ id, pos, count }) =>
+    pos !== 'verb' && counts.get(keys.get(id)) > count * AS_LEMMA;
   return new Set(headwords.filter(isMostlySplit).map(({ id }) => id));
 }
 
@@ -66,7 +69,8 @@ export function summariesOf(corpus, attested, mostlySplit) {
   const laterForms = formsOutsideVeda(corpus, attested);
   const summaries = new Map();
   for (const [form, readings] of Map.groupBy(attested.readings, (reading) => reading.form)) {
-    const parts = !process.env.NOATT && readings.every(({ headwordId }) => mostlySplit.has(headwordId)) ? 2 : 1;
+    const parts =
+      !process.env.NOATT && readings.every(({ headwordId }) => mostlySplit.has(headwordId)) ? 2 : 1;
     summaries.set(form, { ...countsByRole(readings), parts, isVedic: !laterForms.has(form) });
   }
   for (const [form, { compound, phrase }] of joinedPairs(corpus, attested)) {

@@ -5,13 +5,9 @@ import { attestedReadings } from '../forms/attested.js';
 import { buildAutomaton } from '../forms/buildAutomaton.js';
 import { learnNeighbours } from '../forms/neighbours.js';
 import { mostlySplitHeadwords, summariesOf } from '../forms/summaries.js';
+import { writeModel } from '../forms/writeModel.js';
 
 export const needs = ['corpus', 'corpus-forms', 'headwords', 'stems'];
-
-function writeModel(tables, parts) {
-  const rowOf = ([name, array]) => ({ name, data: new Uint8Array(array.buffer) });
-  tables.insert('analyzer_model', Object.entries(parts).map(rowOf));
-}
 
 /** Writes all that comes from the running text, which can then be let go. */
 function learnFromCorpus({ resultOf, tables }, headwords, stems) {
@@ -32,8 +28,9 @@ function build(stage, learn) {
   const [headwords, stems] = [stage.resultOf('headwords'), stage.resultOf('stems')];
   stage.tables.create(ATTESTED_FORM_SCHEMA);
   const learnt = learn(stage, headwords, stems);
-  writeModel(stage.tables, { automaton: buildAutomaton(stems, headwords.headwords, learnt) });
+  writeModel(stage.tables, { forms: buildAutomaton(stems, headwords.headwords, learnt) });
 }
 
 export const run = (stage) => build(stage, learnFromCorpus);
-export const runStarter = (stage) => build(stage, () => ({ summaries: new Map(), mostlySplit: new Set() }));
+export const runStarter = (stage) =>
+  build(stage, () => ({ summaries: new Map(), mostlySplit: new Set() }));
