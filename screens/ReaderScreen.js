@@ -30,9 +30,9 @@ export default function ReaderScreen({ navigation, route }) {
 
   useLayoutEffect(() => {
     if (!section) return;
-    const { id, textId } = section;
+    const { id, textId, book } = section;
     navigation.setOptions({
-      title: `${words.shortTitles[textId]} ${sectionReferenceOf(id)}`,
+      title: (book ? words.sarga : words.chapter)(sectionReferenceOf(id)),
       headerRight: () => (
         <>
           <HeaderPill icon="list" label={words.jump[textId]} onPress={() => setIsJumping(true)} />

@@ -3,7 +3,6 @@ import { russianPlural } from './numbers.js';
 export default {
   en: {
     titles: { gita: 'Bhagavad Gita', ramayana: 'Ramayana' },
-    shortTitles: { gita: 'Gita', ramayana: 'Ramayana' },
     summaries: {
       gita: 'Sanskrit and Russian, with Śrīdhara’s commentary',
       ramayana: 'Seven books, with notes and illustrations',
@@ -38,6 +37,7 @@ export default {
     noRussianComment: 'There is no Russian for this comment yet.',
     analyzeWords: (reference) => `Analyze the words of ${reference}`,
     analyzeComment: 'Analyze the words of the commentary',
+    analysis: 'Word analysis',
     previousWord: 'Previous word',
     nextWord: 'Next word',
     fromCorpus: 'The first reading is from the Digital Corpus of Sanskrit.',
@@ -64,7 +64,6 @@ export default {
   },
   ru: {
     titles: { gita: 'Бхагавад-гита', ramayana: 'Рамаяна' },
-    shortTitles: { gita: 'Гита', ramayana: 'Рамаяна' },
     summaries: {
       gita: 'Санскрит и перевод с комментарием Шридхары',
       ramayana: 'Семь книг с примечаниями и иллюстрациями',
@@ -88,7 +87,7 @@ export default {
     previous: { gita: 'Предыдущая глава', ramayana: 'Предыдущая песнь' },
     next: { gita: 'Следующая глава', ramayana: 'Следующая песнь' },
     gitaCredit:
-      'Перевод А. Каменской и И. Манциарли (1914). Чтобы разобрать санскритское слово, нажмите на него и удерживайте.',
+      'Перевод А.\u00a0Каменской и И.\u00a0Манциарли (1914). Удерживайте слово, чтобы разобрать его.',
     versesMissing:
       'В стартовом наборе есть только русский комментарий. Стихи появятся с полным набором.',
     machineRussian: 'Текст и примечания — машинный перевод с санскрита.',
@@ -99,6 +98,7 @@ export default {
     noRussianComment: 'Русского перевода этого комментария пока нет.',
     analyzeWords: (reference) => `Разобрать слова стиха ${reference}`,
     analyzeComment: 'Разобрать слова комментария',
+    analysis: 'Разбор слова',
     previousWord: 'Предыдущее слово',
     nextWord: 'Следующее слово',
     fromCorpus: 'Первый разбор взят из Digital Corpus of Sanskrit.',

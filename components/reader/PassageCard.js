@@ -26,12 +26,7 @@ export default function PassageCard({
         {reference}
       </AppText>
       {sanskrit && (
-        <SanskritText
-          size="title"
-          text={sanskrit}
-          selectedStart={selectedStart}
-          onSelect={selectWord}
-        />
+        <SanskritText text={sanskrit} selectedStart={selectedStart} onSelect={selectWord} />
       )}
       {body.length > 0 && (
         <Prose spans={body} onOpenNames={(names) => onOpen({ names })} onOpenNote={openNote} />

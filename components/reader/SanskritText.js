@@ -18,7 +18,7 @@ function piecesOf(text, script, selectedStart) {
 }
 
 /** Sanskrit in the display script. A long press on a word reports where in `text` it starts. */
-export default function SanskritText({ text, selectedStart, onSelect, ...textProps }) {
+export default function SanskritText({ text, selectedStart, onSelect }) {
   const script = useScript();
   const isDevanagari = script === 'devanagari';
   return (
@@ -26,10 +26,10 @@ export default function SanskritText({ text, selectedStart, onSelect, ...textPro
       testID="sanskrit"
       pieces={piecesOf(text, script, selectedStart)}
       onSelect={({ start }) => onSelect(start)}
+      size={isDevanagari ? 'title' : 'body'}
       tall={isDevanagari}
-      color={colors.word}
+      color={colors.grammar}
       style={isDevanagari && { fontFamily: fonts.regular.devanagari }}
-      {...textProps}
     />
   );
 }

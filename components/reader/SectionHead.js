@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { strings } from '../../strings/index.js';
 import { localised, sectionName } from '../../strings/places.js';
 import { colors } from '../../theme.js';
@@ -15,13 +16,16 @@ function sourceNotice({ textId, language, passages }) {
 
 /** The top of a chapter or sarga: its title, whose translation it is, and its pictures. */
 export default function SectionHead({ section }) {
-  const { bookTitle, title, illustrations } = section;
-  const heading = [localised(bookTitle), sectionName(section), localised(title)].filter(Boolean);
+  const { textId, bookTitle, title, illustrations } = section;
+  const whole = localised(bookTitle) ?? strings.texts.titles[textId];
   return (
     <>
-      <AppText role="heading" size="title" face="bold">
-        {heading.join('. ')}
-      </AppText>
+      <View>
+        <AppText size="small">{whole}</AppText>
+        <AppText role="heading" size="title" face="bold">
+          {localised(title) ?? sectionName(section)}
+        </AppText>
+      </View>
       {sourceNotice(section)}
       {illustrations.map((illustration) => (
         <Illustration key={illustration.id} illustration={illustration} />

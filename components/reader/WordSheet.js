@@ -40,7 +40,7 @@ export default function WordSheet({ word, onMove, onClose }) {
   );
 
   return (
-    <Sheet title={spell(words[index].key)} onClose={onClose}>
+    <Sheet title={strings.texts.analysis} onClose={onClose}>
       {token ? (
         <TokenAnalysis
           key={token.start}

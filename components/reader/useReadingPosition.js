@@ -35,8 +35,8 @@ function useSaving(positionRef) {
 }
 
 const measured = (nodes) =>
-  [...nodes]
-    .map(([node, block]) => ({ ...block, node, top: node.offsetTop, height: node.offsetHeight }))
+  [...nodes.values()]
+    .map((block) => ({ ...block, top: block.node.offsetTop, height: block.node.offsetHeight }))
     .sort((a, b) => a.top - b.top);
 
 /**
@@ -55,8 +55,9 @@ export function useReadingPosition(start, layoutKey) {
 
   const blockRef = useCallback(
     (passageId, isCommentary) => (node) => {
-      nodes.set(node, { passageId, isCommentary });
-      return () => nodes.delete(node);
+      const key = `${passageId} ${isCommentary}`;
+      if (node) nodes.set(key, { node, passageId, isCommentary });
+      else nodes.delete(key);
     },
     [nodes],
   );

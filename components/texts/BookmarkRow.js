@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { referenceOf } from '../../services/passageIds.js';
 import { removeBookmark } from '../../state/reading.js';
+import { useLongPress } from '../../state/useLongPress.js';
 import { language, strings } from '../../strings/index.js';
 import { colors, shared, space } from '../../theme.js';
 import AppText from '../common/AppText.js';
@@ -17,10 +18,11 @@ function BookmarkRow({ bookmark, onOpen, onRename }) {
   const { id, passageId, label, createdAt } = bookmark;
   const remove = () => removeBookmark(id);
   const rename = () => onRename(bookmark);
+  const longPress = useLongPress(rename);
   return (
     <SwipeToDelete onDelete={remove}>
       <Card testID="bookmark" style={styles.row}>
-        <Touchable onPress={() => onOpen({ passageId })} onLongPress={rename} style={shared.fill}>
+        <Touchable onPress={() => onOpen({ passageId })} {...longPress} style={shared.fill}>
           <AppText face="bold" color={colors.navy}>
             {label}
           </AppText>
