@@ -1,1 +1,38 @@
-export default { en: {}, ru: {} };
+import { russianPlural } from './numbers.js';
+
+export default {
+  en: {
+    field: 'Search the schemes',
+    placeholder: 'Word, ending or title',
+    count: (count) => (count === 1 ? '1 scheme' : `${count} schemes`),
+    stemsIn: (endings) => `Stems in ${endings}`,
+    groups: { pronoun: 'Pronouns', numeral: 'Numerals' },
+    words: 'Decline a word',
+    nothingFound: 'No scheme matches',
+    nothingFoundHint: 'Try a word (rāma), an ending (-an) or a term (participle).',
+    scheme: (id) => `Scheme ${id}`,
+    follows: (id, model) => `Scheme ${id}: ${model}`,
+    examples: 'Examples',
+    notes: 'Notes',
+    noForm: 'no form',
+    notDeclined: 'This word has no declension',
+    notDeclinedHint: 'Basics lists all the schemes.',
+  },
+  ru: {
+    field: 'Поиск по схемам',
+    placeholder: 'Слово или окончание',
+    count: (count) => `${count} ${russianPlural(count, 'схема', 'схемы', 'схем')}`,
+    stemsIn: (endings) => `Основы на ${endings}`,
+    groups: { pronoun: 'Местоимения', numeral: 'Числительные' },
+    words: 'Просклонять слово',
+    nothingFound: 'Подходящих схем нет',
+    nothingFoundHint: 'Введите слово (rāma), окончание (-an) или термин (причастия).',
+    scheme: (id) => `Схема ${id}`,
+    follows: (id, model) => `Схема ${id}: ${model}`,
+    examples: 'Примеры',
+    notes: 'Пояснения',
+    noForm: 'формы нет',
+    notDeclined: 'Это слово не склоняется',
+    notDeclinedHint: 'Все схемы собраны в разделе «Основы».',
+  },
+};

@@ -1,0 +1,85 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CASES, NUMBERS } from '../../sanskrit/features.js';
+import { useFontFactor, useScript } from '../../state/settings.js';
+import { strings } from '../../strings/index.js';
+import { colors, radius, shared, space, textSizes } from '../../theme.js';
+import AppText from '../common/AppText.js';
+import FormCell from './FormCell.js';
+import { tableLayout } from './tableLayout.js';
+
+const { terms } = strings.grammar;
+const LABEL_EMS = Math.max(...CASES.map((name) => terms[name][1].length)) * 0.58 + 0.4;
+const MARGINS = 2 * (space.gap + space.inset);
+
+/** How many sounds of the stem all its forms share. */
+function fixedLengthOf({ stem, forms }) {
+  const all = forms.flat(2);
+  let length = stem.length;
+  while (!all.every((form) => form.startsWith(stem.slice(0, length)))) length--;
+  return length;
+}
+
+const Label = (props) => <AppText size="small" face="bold" color={colors.grammar} {...props} />;
+
+/** Eight cases by three numbers, for a card on a page. It gives up the grid before it breaks a word. */
+export default function ParadigmTable({ table }) {
+  const { width, fontScale } = useWindowDimensions();
+  const em = textSizes.body * useFontFactor() * fontScale;
+  const { kind, columns } = tableLayout(table.forms, {
+    script: useScript(),
+    availableEms: (Math.min(width, shared.column.maxWidth) - MARGINS) / em,
+    labelEms: LABEL_EMS,
+  });
+  const isStacked = kind === 'stacked';
+  const labelStyle = kind === 'beside' ? { width: LABEL_EMS * em } : styles.wholeLine;
+  const cellStyle = (column) => (isStacked ? styles.stackedCell : { flex: columns[column] });
+  const fixedLength = fixedLengthOf(table);
+
+  return (
+    <View role="table" testID="paradigm">
+      {!isStacked && (
+        <View role="row" style={styles.row}>
+          {kind === 'beside' && <View role="columnheader" style={labelStyle} />}
+          {NUMBERS.map((number, column) => (
+            <View key={number} role="columnheader" style={cellStyle(column)}>
+              <Label aria-label={terms[number][0]}>{terms[number][1]}</Label>
+            </View>
+          ))}
+        </View>
+      )}
+      {CASES.map((name, row) => (
+        <View key={name} role="row" style={[styles.row, row % 2 === 0 && styles.striped]}>
+          <View role="rowheader" style={labelStyle}>
+            <Label aria-label={terms[name][0]}>{terms[name][kind === 'beside' ? 1 : 0]}</Label>
+          </View>
+          {NUMBERS.map((number, column) => (
+            <View key={number} role="cell" style={cellStyle(column)}>
+              {isStacked && (
+                <AppText size="tiny" color={colors.quiet}>
+                  {terms[number][1]}
+                </AppText>
+              )}
+              <View style={shared.shrink}>
+                <FormCell forms={table.forms[row][column]} fixedLength={fixedLength} />
+              </View>
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    marginHorizontal: -space.small,
+    padding: space.small,
+    borderRadius: radius.chip,
+  },
+  striped: { backgroundColor: colors.white },
+  wholeLine: { width: '100%' },
+  stackedCell: { ...shared.wrap, width: '100%', alignItems: 'baseline', rowGap: 0 },
+});
