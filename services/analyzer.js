@@ -14,18 +14,17 @@ function checkLength(length) {
   }
 }
 
-/** The token as it is written; failing that, as if some diacritics or a colon were amiss. */
+/** The token as it is written; failing that, as if some diacritics or some sandhi were left out. */
 function* splitsOf(automaton, token) {
-  const attempts = [[token, token.isPlain]];
-  if (!token.isPlain && token.script !== 'devanagari') attempts.push([token, true]);
-  if (token.withoutColon)
-    attempts.unshift([{ ...token, marked: token.withoutColon }, token.isPlain]);
-  const splits = [];
-  for (const [spelling, isPlain] of attempts) {
-    splits.push(...(yield* candidateSplits(automaton, splitterToken(spelling, isPlain))));
-    if (splits.length > 0 && spelling === token) break;
+  const attempt = (options) => candidateSplits(automaton, splitterToken(token, options));
+  const splits = yield* attempt({});
+  // A last colon may be a visarga, or only a colon.
+  if (token.surface.endsWith(':') && token.spelling.endsWith('H')) {
+    splits.push(...(yield* attempt({ spelling: token.spelling.slice(0, -1) })));
   }
-  return splits;
+  if (splits.length > 0 || token.isPlain) return splits;
+  const lax = yield* attempt({ isLax: true });
+  return token.script === 'devanagari' ? lax : [...lax, ...(yield* attempt({ isPlain: true }))];
 }
 
 function* splitAll(automaton, tokens) {

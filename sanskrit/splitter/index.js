@@ -8,11 +8,19 @@ const P = globalThis.P ?? {};
 const SHORTEST_PATHS = P.k1 ?? 8;
 const LIKELIEST_PATHS = P.k2 ?? 3;
 
-// Real words are long for their rarity. A string of tiny rare ones is a chance match.
-const FREE_SURPRISE = P.junkA ?? 14;
-const SURPRISE_PER_SOUND = P.junkB ?? 3.2;
+// Real words are long for their rarity; a string of tiny rare ones is a chance match. These bound how
+// unlikely a split may be, in nats. Plain Latin matches more by chance, and is oftener not Sanskrit.
+const FREE_SURPRISE = { exact: 14, plain: 10 };
+const SURPRISE_PER_SOUND = 2.6;
+const SURPRISE_OF_WEAK_PART = 3;
 
 const sum = (edges, field) => edges.reduce((total, edge) => total + edge[field], 0);
+
+function isChanceMatch({ edges, parts, score }, { sounds, isPlain }) {
+  const surprise = SURPRISE_OF_WEAK_PART * (parts - edges.length) - score;
+  const most = FREE_SURPRISE[isPlain ? 'plain' : 'exact'] + SURPRISE_PER_SOUND * (sounds.length - 1);
+  return edges.length > 1 && surprise > most;
+}
 
 /**
  * The splits worth weighing in context, as { edges, parts, score }: those with the fewest parts,
@@ -23,13 +31,11 @@ export function* candidateSplits(automaton, token) {
   const shortest = bestPaths(states, FEWEST_PARTS, SHORTEST_PATHS);
   if (shortest.length === 0) return [];
   yield;
-  const leastScore = -FREE_SURPRISE - SURPRISE_PER_SOUND * (token.sounds.length - 1);
   const splits = new Map();
   for (const edges of [...shortest, ...bestPaths(states, LIKELIEST, LIKELIEST_PATHS)]) {
     const name = edges.map(({ form }) => form).join(' ');
-    const score = sum(edges, 'score');
-    if (splits.has(name) || (edges.length > 1 && score < leastScore)) continue;
-    splits.set(name, { edges, parts: sum(edges, 'parts'), score });
+    const split = { edges, parts: sum(edges, 'parts'), score: sum(edges, 'score') };
+    if (!splits.has(name) && !isChanceMatch(split, token)) splits.set(name, split);
   }
   return [...splits.values()];
 }

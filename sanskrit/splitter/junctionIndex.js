@@ -21,10 +21,13 @@ function insert(root, junction, after) {
 
 let index;
 
-/** `inner` finds junctions inside a token, with the next word's onset; `final`, at a token's end. */
+/**
+ * `inner` finds junctions inside a token, with the next word's onset, and `final` at a token's end.
+ * `lax` finds words that are run together with no sandhi.
+ */
 export function junctionIndex() {
   if (index) return index;
-  index = { inner: newNode(), final: newNode(), changedOnsets: [] };
+  index = { inner: newNode(), final: newNode(), lax: newNode(), changedOnsets: [] };
   const initials = new Set(allJunctions().map(({ initial }) => initial));
   initials.delete('');
   for (const junction of allJunctions()) {
@@ -37,6 +40,7 @@ export function junctionIndex() {
     // Words that a hyphen parts may be written with no sandhi: mahā-ātman.
     for (const next of initials) {
       insert(index.inner, { ...junction, initial: next, onset: `-${next}` }, `-${next}`);
+      insert(index.lax, { ...junction, initial: next, onset: next, isLax: true }, next);
     }
   }
   return index;

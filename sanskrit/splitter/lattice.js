@@ -54,19 +54,24 @@ function* openings({ sounds, previousKey }) {
 }
 
 /**
- * Builds the lattice of a token: { sounds, previousKey, nextSounds, mayPause, isDevanagari }.
+ * Builds the lattice of a token: { sounds, previousKey, nextSounds, mayPause, isLax, isDevanagari }.
  * Yields now and then, so that a caller can let other work run, and returns the states in order.
  */
 export function* buildLattice(automaton, token) {
   const { sounds } = token;
   const length = sounds.length - 1;
   const style = { isDevanagari: token.isDevanagari, isSpaced: length <= LONGEST_SPACED_TOKEN };
-  const { inner, final } = junctionIndex();
+  const { inner, final, lax } = junctionIndex();
   const statesAt = sounds.map(() => []);
   const innerMatches = [];
   const finalMatches = [];
   const anywhere = () => true;
   const atEnd = (place) => place === length;
+
+  function innerMatchesAt(place) {
+    const matches = matchesFrom(sounds, place, inner, 0, anywhere, []);
+    return token.isLax ? matchesFrom(sounds, place, lax, NO_SANDHI_COST, anywhere, matches) : matches;
+  }
 
   function stateOf(place, initial) {
     let state = statesAt[place].find((known) => known.initial === initial);
@@ -84,7 +89,7 @@ export function* buildLattice(automaton, token) {
         cost: cost + match.cost + ruleCost(junction),
         wordCost: seamCost(junction.seam, style),
         memberCost: junction.rule.words && form !== 'an' ? Infinity : 0,
-        isLoose: false,
+        isLoose: junction.isLax === true,
         parts: 0,
         score: 0,
       };
@@ -127,7 +132,7 @@ export function* buildLattice(automaton, token) {
   }
 
   function readOn(state, node, place, letters, cost) {
-    innerMatches[place] ??= matchesFrom(sounds, place, inner, 0, anywhere, []);
+    innerMatches[place] ??= innerMatchesAt(place);
     finalMatches[place] ??= matchesFrom(sounds, place, final, 0, atEnd, []);
     finishWords(state, node, letters, cost, innerMatches[place], addInnerEdges);
     if (finalMatches[place].length > 0) {
@@ -154,7 +159,7 @@ export function* buildLattice(automaton, token) {
   first.forEach(expand);
   // A word whose first sound is changed by the sandhi at its end, such as ā in ehi.
   const unread = { place: 0, initial: '', edges: [], openingCost: 0 };
-  finishWords(unread, ROOT, '', 0, matchesFrom(sounds, 0, inner, 0, anywhere, []), addInnerEdges);
+  finishWords(unread, ROOT, '', 0, innerMatchesAt(0), addInnerEdges);
   finishWords(unread, ROOT, '', 0, matchesFrom(sounds, 0, final, 0, atEnd, []), addFinalEdge);
   states.push(unread);
 

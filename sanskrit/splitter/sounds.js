@@ -16,7 +16,7 @@ const VARIANTS = { x: 'L', L: 'q', cC: 'C', tt: 't', dD: 'D' };
 const PLAIN = {
   ...{ a: 'A', i: 'I', u: 'U', r: 'fF', l: 'x', h: 'H', n: 'NYRM', m: 'M', s: 'Sz' },
   ...{ t: 'w', T: 'W', d: 'q', D: 'Q', aa: 'A', ii: 'I', ee: 'I', uu: 'U', oo: 'U' },
-  ...{ ri: 'f', sh: 'Sz', Sh: 'S', zh: 'z', C: 'c', Ch: 'C' },
+  ...{ ri: 'f', sh: 'Sz', Sh: 'S', zh: 'z', C: 'c', Ch: 'C', cC: 'Cc' },
 };
 const EXACT_TABLE = table(VARIANTS);
 const PLAIN_TABLE = table({ ...VARIANTS, ...PLAIN });
@@ -37,7 +37,7 @@ function contextualVariants(text, index, add) {
 
 /** For each place in a key, the sounds that can start there: [{ sound, end, cost }]. */
 export function soundsOf(key, isPlain) {
-  const text = withClassNasals(key);
+  const text = withClassNasals(key).replace(/([aAiIuUfeEoO])C/g, '$1cC');
   const variants = isPlain ? PLAIN_TABLE : EXACT_TABLE;
   const places = new Array(text.length + 1);
   places[text.length] = [];
@@ -47,7 +47,7 @@ export function soundsOf(key, isPlain) {
     const add = (sound, length, cost) => options.push({ sound, end: index + length, cost });
     for (const { written, sound } of variants.get(letter) ?? []) {
       if (!text.startsWith(written, index)) continue;
-      add(sound, written.length, written in VARIANTS ? VARIANT_COST : PLAIN_COST);
+      add(sound, written.length, written in VARIANTS && written !== 'cC' ? VARIANT_COST : PLAIN_COST);
     }
     contextualVariants(text, index, add);
     // A hyphen may part two words, or only show where a word was broken.

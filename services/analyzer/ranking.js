@@ -3,7 +3,8 @@ import { spokenForm } from '../../sanskrit/sandhi/pausa.js';
 
 const MOST_SPLITS = 3;
 // A split this much less likely than the first is no alternative, only a chance match.
-const ALTERNATIVE_BEAM = 9;
+const ALTERNATIVE_BEAM = 7;
+const BEAM_FOR_MORE_PARTS = 4;
 
 const nameOf = ({ edges }) => edges.map(({ form }) => spokenForm(form)).join(' ');
 const isWholeWord = ({ edges }) => edges.length === 1 && !edges[0].isLoose;
@@ -19,7 +20,8 @@ export function rankSplits(splits) {
   const wholeWord = isWholeWord(first) ? null : others.find(isWholeWord);
   const isPromised = (split) => split === likeliest || split === wholeWord;
   const isPlausible = (split) =>
-    split.merit > first.merit - ALTERNATIVE_BEAM && split.edges.length >= first.edges.length;
+    split.merit > first.merit - (split.parts > first.parts ? BEAM_FOR_MORE_PARTS : ALTERNATIVE_BEAM) &&
+    split.edges.length >= first.edges.length;
   const shown = [
     ...others.filter(isPromised),
     ...others.filter((split) => !isPromised(split) && isPlausible(split)),

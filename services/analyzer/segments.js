@@ -4,36 +4,41 @@ import { pausaForms, spokenForm } from '../../sanskrit/sandhi/pausa.js';
 import { isMember, MASKS, unpackTag } from '../../sanskrit/tags.js';
 
 const MOST_READINGS = 4;
-// Readings this much less likely than the first are left out.
-const READING_BEAM = 8;
+// How much less likely than the first a reading may be, if both the corpus and the grammar have it,
+// and if only one of them does.
+const BEAM_FOR_SURE = 7;
+const BEAM_FOR_OTHERS = 3.5;
 
 const MERGEABLE = { case: CASES, gender: GENDERS, number: NUMBERS, person: PERSONS, voice: VOICES };
 const NOMINALS = ['noun', 'adj', 'pronoun', 'numeral'];
 
 const isSameWord = (a, b) => a.headwordId === b.headwordId && a.lemma === b.lemma;
 
-/** The one category in which two tags differ, if both have it and there is just one. */
-function soleDifference(first, second) {
-  const difference = (first ^ second) & ~MASKS.pos;
-  return Object.keys(MERGEABLE).find(
-    (name) => (difference & ~MASKS[name]) === 0 && first & MASKS[name] && second & MASKS[name],
-  );
-}
+/** Whether two readings of one word differ in this category alone. */
+const differOnlyIn = (category, first, second) =>
+  isSameWord(first, second) &&
+  ((first.tag ^ second.tag) & ~(MASKS.pos | MASKS[category])) === 0 &&
+  Boolean(first.tag & MASKS[category] && second.tag & MASKS[category]);
 
 /** A part's readings, best first, as { reading, category, tags }: "nom./acc." is one of them. */
 export function mergedReadings(nodes) {
   const sorted = [...nodes].sort((a, b) => b.merit - a.merit);
+  const [best] = sorted;
+  const isPlausible = ({ reading, merit }) => {
+    const isSure = reading.isRegular && (reading.count > 0 || isSameWord(reading, best.reading));
+    return merit >= best.merit - (isSure ? BEAM_FOR_SURE : BEAM_FOR_OTHERS);
+  };
+  let left = sorted.filter(isPlausible).map(({ reading }) => reading);
   const groups = [];
-  for (const { reading, merit } of sorted) {
-    const group = groups.find((known) => {
-      if (!isSameWord(known.reading, reading)) return false;
-      const category = soleDifference(known.reading.tag, reading.tag);
-      return category && (known.category ??= category) === category;
-    });
-    if (group) group.tags.push(reading.tag);
-    else if (merit >= sorted[0].merit - READING_BEAM) groups.push({ reading, tags: [reading.tag] });
+  while (left.length > 0 && groups.length < MOST_READINGS) {
+    const [reading, ...others] = left;
+    const siblingsIn = (name) => others.filter((other) => differOnlyIn(name, reading, other));
+    const category = Object.keys(MERGEABLE).find((name) => siblingsIn(name).length > 0);
+    const siblings = category ? siblingsIn(category) : [];
+    groups.push({ reading, category, tags: [reading, ...siblings].map(({ tag }) => tag) });
+    left = others.filter((other) => !siblings.includes(other));
   }
-  return groups.slice(0, MOST_READINGS);
+  return groups;
 }
 
 /** The corpus's parts of speech are noisy, so the dictionary's is shown where it fits the form. */

@@ -1,6 +1,7 @@
 // Cuts a text into tokens for the splitter, each with what it needs to know of its neighbours.
-import { cleanText, cleanTextToKey, scriptOf, wordsOf } from '../../sanskrit/normalise.js';
+import { cleanText, cleanTextToKey, keyToPlain, scriptOf, wordsOf } from '../../sanskrit/normalise.js';
 import { soundsOf } from '../../sanskrit/splitter/sounds.js';
+import { iastToKey } from '../../sanskrit/transliterate.js';
 
 // Sandhi stops at a daṇḍa, a full stop or a number, and may or may not reach over a line's end.
 const FULL_BREAK = /[|।॥.!?\d०-९/]/;
@@ -9,34 +10,37 @@ const SPACES = /^[^\S\r\n]*$/;
 const INEXACT_SCRIPTS = ['plain', 'cyrillic'];
 
 /** The key, with its hyphens. Anything that is no sound of Sanskrit is left to fail in the splitter. */
-const markedKey = (clean) => clean.replace(/ /g, '').split('-').map(cleanTextToKey).join('-');
+const markedKey = (clean) =>
+  clean.replace(/ /g, '').split('-').map(cleanTextToKey).join('-').replace(/M'/g, "'M");
 
-/** A token as the splitter takes it; `isPlain` reads letters without diacritics as any they could be. */
-export function splitterToken({ marked, script, previous, next, mayPause }, isPlain) {
-  const nextSounds = next ? soundsOf(next.marked.slice(0, 3), isPlain)[0] : [];
+/** Cyrillic does not tell ś from ṣ, or ri from ṛ, any better than plain Latin does. */
+const spellingOf = (marked, script) => (script === 'cyrillic' ? iastToKey(keyToPlain(marked)) : marked);
+
+/**
+ * A token as the splitter takes it. `isPlain` reads letters without diacritics as any they could be,
+ * and `isLax` lets words run together with no sandhi.
+ */
+export function splitterToken(token, { spelling = token.spelling, isPlain = token.isPlain, isLax }) {
+  const { script, previous, next, mayPause } = token;
+  const nextSounds = next ? soundsOf(next.spelling.slice(0, 3), isPlain)[0] : [];
   return {
-    sounds: soundsOf(marked, isPlain),
+    sounds: soundsOf(spelling, isPlain),
     previousKey: previous?.key ?? '',
     nextSounds: nextSounds.map(({ sound }) => sound),
     mayPause,
+    isPlain,
+    isLax,
     isDevanagari: script === 'devanagari',
   };
 }
 
-/** [{ surface, start, end, key, marked, script, isPlain, previous, next, mayPause }] */
+/** [{ surface, start, end, key, spelling, script, isPlain, previous, next, mayPause }] */
 export function tokensOf(text) {
-  const tokens = wordsOf(text).map((word) => {
-    const clean = cleanText(word.surface);
-    const marked = markedKey(clean);
-    // A last colon may be a visarga, or only a colon.
-    const withoutColon = word.surface.endsWith(':') && marked.endsWith('H') && marked.slice(0, -1);
-    return {
-      ...word,
-      key: marked.replace(/-/g, ''),
-      marked,
-      withoutColon,
-      script: scriptOf(clean),
-    };
+  const tokens = wordsOf(text).map(({ surface, start, end }) => {
+    const clean = cleanText(surface);
+    const [marked, script] = [markedKey(clean), scriptOf(clean)];
+    const key = marked.replace(/-/g, '');
+    return { surface, start, end, key, spelling: spellingOf(marked, script), script };
   });
   // A word with no diacritics is exact if another word shows that the writer uses them.
   const usesDiacritics = tokens.some(({ script }) => script === 'iast');

@@ -6,13 +6,16 @@ import { featuresOf, posOf } from '../corpus/features.js';
 const VOWEL_FIRST = /^[aAiIuUfFxeEoO]/;
 const OPEN_END = /[aAiIuUfeEoOH]$/;
 // The shares of its uses in which an indeclinable must be written as one with the next word to count
-// as a member of compounds at all (yathā-śakti), and to count as nothing but a prefix (su-).
+// as a member of compounds at times (yathā-śakti), whenever it is joined (ati-), and always (a-).
 const SOMETIMES_JOINED = 0.03;
 const MOSTLY_JOINED = 0.5;
+const ALWAYS_JOINED = 0.85;
 
 const INFLECTION = MASKS.case | MASKS.number | MASKS.gender | MASKS.person | MASKS.compound;
 const VERBAL_WEIGHTS = { verbForm: 8, tense: 4, voice: 2, derivation: 1 };
 const PASTS = ['past', 'imperfect', 'perfect', 'aorist', 'injunctive'];
+
+const lacksTags = ({ upos, features }) => !features && ['NOUN', 'ADJ', 'VERB'].includes(upos);
 
 /** The grammar's own tag for a verb form, where it has one for what the corpus means. */
 function createVerbTagger({ stems, endingSets }) {
@@ -61,9 +64,10 @@ function createPrefixTest({ types, words, startsToken }, { forms, formOfWord }) 
   }
   return (index) => {
     const type = words[index];
-    if (!joined[type] || !isJoined(index)) return false;
+    if (!joined[type]) return false;
     const share = joined[type] / uses[type];
-    if (!OPEN_END.test(forms[formOfWord[index]])) return share > (1 + MOSTLY_JOINED) / 2;
+    if (share > ALWAYS_JOINED) return true;
+    if (!isJoined(index) || !OPEN_END.test(forms[formOfWord[index]])) return false;
     return share > MOSTLY_JOINED || (share > SOMETIMES_JOINED && tellsSomething(index));
   };
 }
@@ -98,7 +102,7 @@ export function attestedReadings(corpus, repaired, { headwords, lemmaHeadwordOfT
 
   const readingOfWord = new Int32Array(words.length).fill(-1);
   for (let index = 0; index < words.length; index++) {
-    if (formOfWord[index] < 0) continue;
+    if (formOfWord[index] < 0 || lacksTags(types[words[index]])) continue;
     const isPrefix = opensCompound(index);
     const name = (words[index] * forms.length + formOfWord[index]) * 2 + Number(isPrefix);
     let reading = byTypeAndForm.get(name);

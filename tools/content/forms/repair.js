@@ -17,7 +17,12 @@ const mended = (key) =>
 
 const isWord = (key) => /^[a-zA-Z]+$/.test(key);
 
-function ownSpellings({ form }) {
+// The corpus writes saḥ and eṣaḥ now with their visarga and now without.
+const FULL_PRONOUNS = { 'tad sa': 'saH', 'etad eza': 'ezaH' };
+
+function ownSpellings({ form, lemma }) {
+  const pronoun = FULL_PRONOUNS[`${lemma} ${form}`];
+  if (pronoun) return [pronoun, form];
   const key = mended(form.replace(/Aṁ$/, 'An'));
   if (!isWord(key)) return [];
   const spellings = pausaForms(key);

@@ -37,7 +37,7 @@ function formsOutsideVeda({ chapters, sentenceEnds }, { readings, readingOfWord 
 function joinedPairs({ startsToken }, { readings, readingOfWord }) {
   const counts = new Map();
   for (let index = 1; index < readingOfWord.length; index++) {
-    if (startsToken[index] || readingOfWord[index] < 0) continue;
+    if (startsToken[index] || readingOfWord[index - 1] < 0 || readingOfWord[index] < 0) continue;
     const pair = readingOfWord[index - 1] * readings.length + readingOfWord[index];
     counts.set(pair, (counts.get(pair) ?? 0) + 1);
   }
