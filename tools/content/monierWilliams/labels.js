@@ -49,9 +49,10 @@ function openingLabel(
   // The edition often loses the end of "mf(ā)n."
   const isCutShort = text.includes('{mf.}') && !listedLabels(key).includes('mf');
   if (isCutShort && listedLabels(key).includes('mfn')) return parseLabel('adj');
-  if (label) return label;
-  if (printed.includes('√') || VERB.test(outside) || /^.{0,9}Preverb/.test(text))
-    return parseLabel('verb');
+  // A verb may be known only by its absolutive, "ind.p."
+  const isVerb = printed.includes('√') || /^.{0,9}Preverb/.test(text);
+  if (label && !(isVerb && label.pos === 'indecl')) return label;
+  if (isVerb || VERB.test(outside)) return parseLabel('verb');
   if (PARTICLE.test(outside)) return parseLabel('indecl');
   return { pos: null, genders: [] };
 }
@@ -66,7 +67,12 @@ function stemFor(key, [gender], listedGenders) {
 }
 
 // The edition lost the label of many a noun that follows its adjective.
-function lostNounLabel({ key, paragraphs }, { listedGenders, corpusGender }) {
+function lostNounLabel({ key, paragraphs: all }, { listedGenders, corpusGender }) {
+  // Masculines come before feminines, so a later "m." is not the label that is missing.
+  const feminine = all.findIndex((text) => /^⟦[^⟧]*⟧ \{f\.\}/.test(text));
+  const paragraphs = all.filter(
+    (text, index) => feminine < 0 || index < feminine || !text.includes('{m.}'),
+  );
   const isUnlabelled = (gender) =>
     !paragraphs.some(
       (text) =>

@@ -17,7 +17,7 @@ const ACCENT_CODES = {
   0: '\u0308',
 };
 const CODED_LETTER = /(?<=\p{L})([A-Za-z])(\d)(?=[a-z])|\b([A-Za-z])(\d)(?=[a-z]{2})/gu;
-const SPEAKS_OF_GREEK = /Gk\.|(?:cf\.|=) \d{1,2} ?[;,)]|\d [A-Z][a-z]+(?:ae|is|i)\b/;
+const SPEAKS_OF_GREEK = /Gk\.|(?:cf\.|=) \d{1,2}(?: \d)? ?[;,)]|\d [A-Z][a-z]+(?:ae|is|i)\b/;
 const GREEK_NUMBER = new RegExp(
   String.raw`${CITATION.source}|⟦[^⟧]*⟧|\b(?:cl|p|pp|cols?)\. ?\d+|(?<![\d:-])\b(?<number>\d{1,2})\b(?!\. ?(?:⟦|√|sg|du|pl|and)|[-/])`,
   'gu',
@@ -49,7 +49,9 @@ const decodeLetter = (whole, inner, innerCode, first, firstCode) => {
 export const cleanParagraph = (text) =>
   markGreek(text.replace(CODED_LETTER, decodeLetter))
     .replace(/\^([aiu])/g, (_, vowel) => `${vowel}\u0300`.normalize('NFC'))
-    .replace(/[\^@`]/g, '')
+    .replace(/[\^@`]|(?<=\p{L})\d(?=\p{L})|(?<!\.)\}/gu, '')
+    .replace(/\.\} ?\./g, '.}')
+    .replace(/, ?\.(?!\.)/g, '.')
     .replace(/(?<=(?:Pers\.|Arab\.|Arabic|Hind\.|=) ?)\$/g, '[Arabic script]')
     .replace(/\$/g, '[sign]')
     .replace(/:\d⟧/g, '⟧')
@@ -58,7 +60,7 @@ export const cleanParagraph = (text) =>
     .replace(/\b([mfn]) \( (⟦[^⟧]*⟧) \) \./g, '$1. $2')
     .replace(/\( ?\(((?:[^()]|\((?:[^()]|\([^()]*\))*\))*)\) ?\)/g, '[$1]')
     .replace(/" ?([^"]*?) ?"/g, '“$1”')
-    .replace(/([,;:])(?: ?,)+/g, '$1')
+    .replace(/([,;:])(?: ?[,;])+/g, '$1')
     .replace(/, ?([;:)\]])/g, '$1')
     .replace(/([([]) ?[,;]/g, '$1')
     .replace(/(?<!\.)\.((?: ?[)\]])?) \.(?!\.)/g, '.$1')
