@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { colors, radius, space } from '../../theme.js';
 import Icon from './Icon.js';
@@ -11,6 +11,16 @@ const renderBin = () => (
   </View>
 );
 
+/** A browser ends a drag of the mouse with a click, which would also open the row. */
+function dropClickAfterDrag() {
+  const drag = new AbortController();
+  const options = { capture: true, signal: drag.signal };
+  window.addEventListener('click', (event) => event.stopPropagation(), options);
+  for (const end of ['pointerup', 'pointercancel', 'pointerdown']) {
+    window.addEventListener(end, () => setTimeout(() => drag.abort()), options);
+  }
+}
+
 /** A row that a swipe to the left removes. The row must also offer a button that does the same. */
 export default function SwipeToDelete({ onDelete, children }) {
   return (
@@ -18,6 +28,7 @@ export default function SwipeToDelete({ onDelete, children }) {
       renderRightActions={renderBin}
       rightThreshold={REVEALED_WIDTH * 0.75}
       onSwipeableOpen={onDelete}
+      onSwipeableOpenStartDrag={Platform.OS === 'web' ? dropClickAfterDrag : undefined}
       containerStyle={styles.row}
     >
       {children}

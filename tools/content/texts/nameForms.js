@@ -1,9 +1,10 @@
 // The forms that a name of the glossary takes in Russian prose: Рама gives Рамы, Раме, Раму, Рамой.
 
 // By the nominative's last letter, which the endings replace. Other names do not decline.
+// Names in -а also have a plural, for a family (Рагхавов).
 // A spelling that Russian never uses (Гангы) does no harm, since it is never met.
 const SINGULAR = [
-  [/а$/, 'а ы и е у ой ою ей ею'],
+  [/а$/, 'а ы и е у ой ою ей ею ов ам ами ах'],
   [/я$/, 'я и е ю ей ею'],
   [/[ьй]$/, 'ь й я ю ем е'],
   [/(?<![аеиоуыэюя])$/, '- а у ом ем е'],
