@@ -3,7 +3,9 @@
 export const TEXT_IDS = ['gita', 'ramayana'];
 
 // Dutt's paragraphs are counted from here, so that none is mistaken for a verse of its sarga.
+// Each has room for the parts that a long one is cut into.
 const PARAGRAPH_BASE = 500;
+const PART_LETTERS = 'abcdefghijklmnopqrst';
 
 /** The id of a chapter or sarga. The Gita has no books: its `book` is 0. */
 export const sectionIdOf = (textId, book, number) =>
@@ -15,7 +17,9 @@ export const sectionRangeOf = (textId) => [sectionIdOf(textId, 0, 0), sectionIdO
 /** The id of the passage that begins at a verse. Verse 0 stands for the section's beginning. */
 export const verseId = (sectionId, verse = 0) => sectionId * 1000 + verse;
 
-export const paragraphId = (sectionId, paragraph) => verseId(sectionId, PARAGRAPH_BASE + paragraph);
+/** Paragraphs count from 1, and their parts from 0. */
+export const paragraphId = (sectionId, paragraph, part = 0) =>
+  verseId(sectionId, PARAGRAPH_BASE + (paragraph - 1) * PART_LETTERS.length + part);
 
 export const sectionIdOfPassage = (passageId) => Math.floor(passageId / 1000);
 
@@ -33,8 +37,15 @@ export function sectionReferenceOf(sectionId) {
   return book ? `${book}.${number}` : String(number);
 }
 
-/** '2.13' for a verse or one of Dutt's paragraphs, '1.29.7–9' for a run of verses. */
+function numberOf(passageId) {
+  const place = (passageId % 1000) - PARAGRAPH_BASE;
+  if (place < 0) return passageId % 1000;
+  const part = place % PART_LETTERS.length;
+  return `${Math.floor(place / PART_LETTERS.length) + 1}${part > 0 ? PART_LETTERS[part] : ''}`;
+}
+
+/** '2.13' for a verse, '1.29.7–9' for a run, '5.1.1' and '5.1.1b' for the parts of a paragraph. */
 export function referenceOf(passageId, lastId = passageId) {
-  const numbers = [...new Set([passageId, lastId])].map((id) => id % PARAGRAPH_BASE);
+  const numbers = [...new Set([passageId, lastId])].map(numberOf);
   return `${sectionReferenceOf(sectionIdOfPassage(passageId))}.${numbers.join('–')}`;
 }

@@ -18,7 +18,8 @@ const sum = (edges, field) => edges.reduce((total, edge) => total + edge[field],
 
 function isChanceMatch({ edges, parts, score }, { sounds, isPlain }) {
   const surprise = SURPRISE_OF_WEAK_PART * (parts - edges.length) - score;
-  const most = FREE_SURPRISE[isPlain ? 'plain' : 'exact'] + SURPRISE_PER_SOUND * (sounds.length - 1);
+  const most =
+    FREE_SURPRISE[isPlain ? 'plain' : 'exact'] + SURPRISE_PER_SOUND * (sounds.length - 1);
   return edges.length > 1 && surprise > most;
 }
 

@@ -70,7 +70,9 @@ export function* buildLattice(automaton, token) {
 
   function innerMatchesAt(place) {
     const matches = matchesFrom(sounds, place, inner, 0, anywhere, []);
-    return token.isLax ? matchesFrom(sounds, place, lax, NO_SANDHI_COST, anywhere, matches) : matches;
+    return token.isLax
+      ? matchesFrom(sounds, place, lax, NO_SANDHI_COST, anywhere, matches)
+      : matches;
   }
 
   function stateOf(place, initial) {

@@ -47,7 +47,11 @@ export function soundsOf(key, isPlain) {
     const add = (sound, length, cost) => options.push({ sound, end: index + length, cost });
     for (const { written, sound } of variants.get(letter) ?? []) {
       if (!text.startsWith(written, index)) continue;
-      add(sound, written.length, written in VARIANTS && written !== 'cC' ? VARIANT_COST : PLAIN_COST);
+      add(
+        sound,
+        written.length,
+        written in VARIANTS && written !== 'cC' ? VARIANT_COST : PLAIN_COST,
+      );
     }
     contextualVariants(text, index, add);
     // A hyphen may part two words, or only show where a word was broken.

@@ -46,13 +46,18 @@ export function weigh(edge, summary, isWholeToken) {
   const asWord = logCountAsWord(summary) - edge.wordCost;
   const asMember = logCountAsMember(summary) - edge.memberCost;
   const isWord = asWord >= asMember;
-  const logCount = (isWord ? logCountAsWord(summary) : logCountAsMember(summary)) - (P.adj ?? 0) * ((isWord ? edge.wordCost : 0) + edge.cost) - (isWord && edge.to ? P.inner ?? 0 : 0) + (isWord ? 0 : P.mem ?? 0);
-  const isRare = logCount < Math.max(P.floor ?? -99, RARE_LOG_COUNT - RARE_PER_SOUND * edge.form.length);
+  const logCount =
+    (isWord ? logCountAsWord(summary) : logCountAsMember(summary)) -
+    (P.adj ?? 0) * ((isWord ? edge.wordCost : 0) + edge.cost) -
+    (isWord && edge.to ? (P.inner ?? 0) : 0) +
+    (isWord ? 0 : (P.mem ?? 0));
+  const isRare =
+    logCount < Math.max(P.floor ?? -99, RARE_LOG_COUNT - RARE_PER_SOUND * edge.form.length);
   const isWeak = !isWholeToken && (isRare || (!P.noVedic && isVedic(summary)));
   const isMisplaced = (isWord ? edge.wordCost : edge.memberCost) >= MISPLACED_COST;
   edge.parts = Math.max(partsIn(summary), isWeak ? 2 : 1) + (isMisplaced || edge.isLoose ? 1 : 0);
   if (P.priv && edge.to && (edge.form === 'a' || edge.form === 'an')) edge.parts = 0;
- if (partsIn(summary) > 1) edge.cost += P.whole ?? 4;
+  if (partsIn(summary) > 1) edge.cost += P.whole ?? 4;
   edge.score = (isWord ? asWord : asMember) - LOG_TOTAL - edge.cost;
   return edge;
 }

@@ -20,7 +20,8 @@ export function rankSplits(splits) {
   const wholeWord = isWholeWord(first) ? null : others.find(isWholeWord);
   const isPromised = (split) => split === likeliest || split === wholeWord;
   const isPlausible = (split) =>
-    split.merit > first.merit - (split.parts > first.parts ? BEAM_FOR_MORE_PARTS : ALTERNATIVE_BEAM) &&
+    split.merit >
+      first.merit - (split.parts > first.parts ? BEAM_FOR_MORE_PARTS : ALTERNATIVE_BEAM) &&
     split.edges.length >= first.edges.length;
   const shown = [
     ...others.filter(isPromised),

@@ -1,5 +1,11 @@
 // Cuts a text into tokens for the splitter, each with what it needs to know of its neighbours.
-import { cleanText, cleanTextToKey, keyToPlain, scriptOf, wordsOf } from '../../sanskrit/normalise.js';
+import {
+  cleanText,
+  cleanTextToKey,
+  keyToPlain,
+  scriptOf,
+  wordsOf,
+} from '../../sanskrit/normalise.js';
 import { soundsOf } from '../../sanskrit/splitter/sounds.js';
 import { iastToKey } from '../../sanskrit/transliterate.js';
 
@@ -14,13 +20,17 @@ const markedKey = (clean) =>
   clean.replace(/ /g, '').split('-').map(cleanTextToKey).join('-').replace(/M'/g, "'M");
 
 /** Cyrillic does not tell ś from ṣ, or ri from ṛ, any better than plain Latin does. */
-const spellingOf = (marked, script) => (script === 'cyrillic' ? iastToKey(keyToPlain(marked)) : marked);
+const spellingOf = (marked, script) =>
+  script === 'cyrillic' ? iastToKey(keyToPlain(marked)) : marked;
 
 /**
  * A token as the splitter takes it. `isPlain` reads letters without diacritics as any they could be,
  * and `isLax` lets words run together with no sandhi.
  */
-export function splitterToken(token, { spelling = token.spelling, isPlain = token.isPlain, isLax }) {
+export function splitterToken(
+  token,
+  { spelling = token.spelling, isPlain = token.isPlain, isLax },
+) {
   const { script, previous, next, mayPause } = token;
   const nextSounds = next ? soundsOf(next.spelling.slice(0, 3), isPlain)[0] : [];
   return {

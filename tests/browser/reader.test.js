@@ -68,11 +68,11 @@ describe('reading position', NEEDS_BROWSER, () => {
     await openChapter(page, 18);
     await scrollTo(page, passage(page, '18.78'));
     await openSarga(page, 5, 1);
-    await scrollTo(page, passage(page, '5.1.1'), -2000);
+    await scrollTo(page, passage(page, '5.1.1k'), -500);
     await openTab(page, 'Texts');
     await libraryBlock(page, 'gita').getByText('100%').waitFor();
     await continueReading(page, 'ramayana');
-    await assertAt(page, passage(page, '5.1.1'), -2000);
+    await assertAt(page, passage(page, '5.1.1k'), -500);
   });
 
   it('saves at once when the app goes to the background', async () => {

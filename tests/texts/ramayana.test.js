@@ -57,7 +57,7 @@ describe('a stored place', () => {
   it('keeps its id from one build to the next', () => {
     assert.equal(verseId(sectionIdOf('gita', 0, 2), 13), 100002013);
     assert.equal(verseId(sargaId(1, 29), 7), 201029007);
-    assert.equal(paragraphId(sargaId(6, 118), 2), 206118502);
+    assert.equal(paragraphId(sargaId(6, 118), 2, 3), 206118523);
   });
 
   it('opens at the passage that now holds its verse', async () => {
@@ -106,6 +106,16 @@ describe("Dutt's English", NEEDS_SOURCES, () => {
     const all = english.flatMap((sarga) => sarga.passages);
     assert.ok(all.flatMap(({ footnotes }) => footnotes).length > 1100);
     for (const { body } of all) assert.doesNotMatch(proseOf(body), /gutenberg|SECTI.N|END OF/);
+  });
+
+  it('cuts a long paragraph into parts, which the query gives whole', async () => {
+    const parts = english.find(({ id }) => id === sargaId(5, 1)).passages;
+    assert.deepEqual(
+      parts.slice(0, 2).map(({ reference }) => reference),
+      ['5.1.1', '5.1.1b'],
+    );
+    assert.ok((await answer(services, 'ramayana 5.1.1')).english.length > 28_000);
+    for (const { reference, body } of passages) assert.ok(proseOf(body).length < 4000, reference);
   });
 
   it('shows each picture beside its episode', () => {

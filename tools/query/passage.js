@@ -8,28 +8,36 @@ const plainText = (spans) =>
 
 const inIast = (key) => (key ? keyToIast(key) : null);
 
-async function findPassage(texts, line) {
+/** The passage that holds a verse, or all the parts of one of Dutt's paragraphs. */
+async function findParts(texts, line) {
   const match = line.trim().toLowerCase().match(REFERENCE);
   if (!match) throw new Error('Name a passage like "gita 2.13" or "ramayana 1.1.1".');
   const [book, sectionNumber, number] = match.slice(3).map((digits) => Number(digits ?? 0));
   const sectionId = sectionIdOf(match[1] ?? match[2], book, sectionNumber);
   const section = await texts.openSection(verseId(sectionId));
-  const wanted = (section.language === 'en' ? paragraphId : verseId)(sectionId, number);
-  const passage = section.passages.find(({ id, lastId }) => id <= wanted && wanted <= lastId);
-  if (!passage || section.id !== sectionId) throw new Error(`There is no ${line.trim()}.`);
-  return { passage, language: section.language };
+  const isEnglish = section.language === 'en';
+  const [from, to] = [number, number + 1].map((n) =>
+    (isEnglish ? paragraphId : verseId)(sectionId, n),
+  );
+  const parts = section.passages.filter(({ id, lastId }) => id < to && lastId >= from);
+  if (parts.length === 0 || section.id !== sectionId)
+    throw new Error(`There is no ${line.trim()}.`);
+  return { parts, isEnglish };
 }
 
 export async function answer({ texts }, line) {
-  const { passage, language } = await findPassage(texts, line);
-  const prose = plainText(passage.body) || null;
+  const { parts, isEnglish } = await findParts(texts, line);
+  const [passage] = parts;
+  const prose = parts.map(({ body }) => plainText(body)).join(' ') || null;
   return {
     reference: passage.reference,
     sanskrit: inIast(passage.sanskrit),
-    russian: language === 'ru' ? prose : null,
-    english: language === 'en' ? prose : null,
+    russian: isEnglish ? null : prose,
+    english: isEnglish ? prose : null,
     commentarySa: inIast(passage.commentary?.sanskrit),
     commentaryRu: passage.commentary?.russian ?? null,
-    footnotes: passage.footnotes.map(({ marker, body }) => ({ marker, body: plainText(body) })),
+    footnotes: parts
+      .flatMap(({ footnotes }) => footnotes)
+      .map(({ marker, body }) => ({ marker, body: plainText(body) })),
   };
 }

@@ -37,7 +37,9 @@ function russianSection({ book, number, title, blocks, notes }, linkNames) {
 
 function englishSection({ book, number, paragraphs }) {
   const id = sectionIdOf('ramayana', book, number);
-  const passages = paragraphs.map((text, index) => ({ id: paragraphId(id, index + 1), ...text }));
+  const passages = paragraphs.flatMap((parts, index) =>
+    parts.map((text, part) => ({ id: paragraphId(id, index + 1, part), ...text })),
+  );
   return { id, language: 'en', passages };
 }
 

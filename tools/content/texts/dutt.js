@@ -24,6 +24,25 @@ const unwrapped = (block) =>
     .replace(/(?<=\p{L}-)\s+(?=\p{L})|(?<=—)\s+/gu, '')
     .replace(/\s+/g, ' ');
 
+// A paragraph can run to ten pages, too long for a bookmark to point into. Stored places depend on
+// where it is cut.
+const PART_LENGTH = 1500;
+const SENTENCE_BREAK = /(?<=[.!?]["’]?[⁰¹²³⁴-⁹]*) (?=["A-Z])/;
+
+/** A paragraph in parts of about one length, cut between sentences and outside italics. */
+function partsOf(text) {
+  const length = text.length / Math.max(1, Math.floor(text.length / PART_LENGTH));
+  const parts = [[]];
+  let read = '';
+  for (const sentence of text.split(SENTENCE_BREAK)) {
+    const isInItalics = read.split('_').length % 2 === 0;
+    if (read.length >= length * parts.length && !isInItalics) parts.push([]);
+    parts.at(-1).push(sentence);
+    read += `${sentence} `;
+  }
+  return parts.map((sentences) => sentences.join(' '));
+}
+
 /** Spans of a text in which underscores mark italics. `noteSpan` makes the span of a marker. */
 const spansOf = (text, noteSpan) =>
   text.split(/_([^_]*)_/).flatMap((run, runIndex) =>
@@ -56,10 +75,10 @@ function readVolume(file, booksBefore) {
   return sections.map((found) => withFootnotes(found, notes));
 }
 
-/** Gives each paragraph its notes, numbered afresh in each section. */
+/** Gives each passage its notes, numbered afresh in each section. */
 function withFootnotes({ book, number, texts }, notes) {
   let count = 0;
-  const paragraphs = texts.map((text) => {
+  function toPassage(text) {
     const footnotes = [];
     const body = spansOf(text, (printed) => {
       if (!notes.has(printed)) throw new Error(`Dutt ${book}.${number} has no note ${printed}.`);
@@ -68,11 +87,11 @@ function withFootnotes({ book, number, texts }, notes) {
       return { note: marker };
     });
     return { body, footnotes };
-  });
-  return { book, number, paragraphs };
+  }
+  return { book, number, paragraphs: texts.map((text) => partsOf(text).map(toPassage)) };
 }
 
-/** His sections in order: { book, number, paragraphs: [{ body, footnotes }] }. */
+/** His sections in order: { book, number, paragraphs }, each a list of parts { body, footnotes }. */
 export function readDutt(volumeFiles) {
   const sections = [];
   for (const file of volumeFiles) sections.push(...readVolume(file, sections.at(-1)?.book ?? 0));
