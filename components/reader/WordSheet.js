@@ -21,7 +21,7 @@ export default function WordSheet({ word, onMove, onClose }) {
   const spell = useSpelling();
   const openEntry = useOpenEntry();
   const load = useCallback(() => analyze(word), [word]);
-  const { data: token, isLoading, error, retry } = useLoaded(load);
+  const { data: token, error, retry } = useLoaded(load);
   const words = wordsIn(word.text);
   const index = words.findIndex(({ start }) => start === word.start);
 
@@ -39,6 +39,8 @@ export default function WordSheet({ word, onMove, onClose }) {
     />
   );
 
+  // The highlight answers the press. A sheet that rose empty would only delay its own filling.
+  if (!token && !error) return null;
   return (
     <Sheet title={strings.texts.analysis} onClose={onClose}>
       {token ? (
@@ -49,7 +51,7 @@ export default function WordSheet({ word, onMove, onClose }) {
           hasEntryButtons
         />
       ) : (
-        <Pending error={isLoading ? null : error} retry={retry} />
+        <Pending error={error} retry={retry} />
       )}
       <View style={shared.row}>
         {step('chevron-back', strings.texts.previousWord, words[index - 1])}
