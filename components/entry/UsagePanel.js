@@ -52,7 +52,10 @@ function Shares({ shares, currentId, onOpenEntry }) {
         <Tile
           key={index}
           role="link"
-          label={[wordLabel(word, script) || glossOf(word).text, share > 0 && percent(share)]
+          label={[
+            wordLabel(word, script, word.pos === 'noun' ? undefined : []) || glossOf(word).text,
+            share > 0 && percent(share),
+          ]
             .filter(Boolean)
             .join('  ')}
           selected={word.id === currentId}

@@ -66,7 +66,7 @@ function SearchResults({ answer, onOpen, onAnalyze, onShowVolumes }) {
       renderItem={({ item }) => <Result result={item} onOpen={onOpen} />}
       ListHeaderComponent={hints || null}
       ListEmptyComponent={
-        hints ? null : (
+        inUninstalled > 0 ? null : (
           <Message icon="help-circle-outline" title={words.nothing} hint={words.nothingHint} />
         )
       }
