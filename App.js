@@ -5,7 +5,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import CrashGuard from './components/frame/CrashGuard.js';
 import Header from './components/frame/Header.js';
@@ -29,26 +28,28 @@ import SearchScreen from './screens/SearchScreen.js';
 import SettingsScreen from './screens/SettingsScreen.js';
 import VolumesScreen from './screens/VolumesScreen.js';
 import { launch, useLaunch } from './state/launch.js';
+import { useReducedMotion } from './state/motion.js';
 import { strings } from './strings/index.js';
 import { colors, shared } from './theme.js';
 
 // Every tab's stack knows every screen, so that Back always returns to where the user came from.
+// Imports load at first use (metro.config.cjs), so a screen costs nothing until it is opened.
 const SCREENS = {
-  About: AboutScreen,
-  Analyzer: AnalyzerScreen,
-  Basics: BasicsScreen,
-  Bookmarks: BookmarksScreen,
-  Contents: ContentsScreen,
-  Entry: EntryScreen,
-  Favourites: FavouritesScreen,
-  Library: LibraryScreen,
-  More: MoreScreen,
-  Names: NamesScreen,
-  Reader: ReaderScreen,
-  Scheme: SchemeScreen,
-  Search: SearchScreen,
-  Settings: SettingsScreen,
-  Volumes: VolumesScreen,
+  About: () => AboutScreen,
+  Analyzer: () => AnalyzerScreen,
+  Basics: () => BasicsScreen,
+  Bookmarks: () => BookmarksScreen,
+  Contents: () => ContentsScreen,
+  Entry: () => EntryScreen,
+  Favourites: () => FavouritesScreen,
+  Library: () => LibraryScreen,
+  More: () => MoreScreen,
+  Names: () => NamesScreen,
+  Reader: () => ReaderScreen,
+  Scheme: () => SchemeScreen,
+  Search: () => SearchScreen,
+  Settings: () => SettingsScreen,
+  Volumes: () => VolumesScreen,
 };
 const WITH_SCRIPT_TOGGLE = ['Search', 'Analyzer', 'Basics', 'Scheme', 'Favourites'];
 
@@ -93,8 +94,8 @@ function TabStack({ firstScreen }) {
       screenOptions={screenOptions}
       screenLayout={guarded}
     >
-      {Object.entries(SCREENS).map(([name, screen]) => (
-        <Stack.Screen key={name} name={name} component={screen} />
+      {Object.entries(SCREENS).map(([name, getScreen]) => (
+        <Stack.Screen key={name} name={name} getComponent={getScreen} />
       ))}
     </Stack.Navigator>
   );

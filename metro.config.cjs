@@ -16,6 +16,11 @@ if (packsUrl && !packsUrl.startsWith('https://')) {
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 
+// Each module runs at its first use, and not at launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // Metro would otherwise crawl and watch a gigabyte of sources.
 const escaped = (text) => text.replace(/[^\w/]/g, '\\$&');
 const ownFolder = (name) => new RegExp(`^${escaped(path.join(__dirname, name) + path.sep)}`);

@@ -7,7 +7,6 @@ import SearchResults from '../components/search/SearchResults.js';
 import { useInstalledIds } from '../state/downloads.js';
 import { rememberSearch } from '../state/history.js';
 import { services } from '../state/services.js';
-import { useDebounced } from '../state/useDebounced.js';
 import { useLoaded } from '../state/useLoaded.js';
 import { useOpenEntry } from '../state/useOpenEntry.js';
 import { strings } from '../strings/index.js';
@@ -17,12 +16,16 @@ const DEBOUNCE_MS = 150;
 
 export default function SearchScreen({ navigation }) {
   const [text, setText] = useState('');
-  const query = useDebounced(text.trim(), DEBOUNCE_MS);
+  const query = text.trim();
   const find = useCallback(
     async () => (query ? { query, ...(await services.search.find(query)) } : undefined),
     [query],
   );
-  const { data: answer, error, retry } = useLoaded(find, useInstalledIds());
+  const {
+    data: answer,
+    error,
+    retry,
+  } = useLoaded(find, useInstalledIds(), query ? DEBOUNCE_MS : 0);
   const answered = answer?.query;
   const openEntry = useOpenEntry();
 
@@ -45,7 +48,7 @@ export default function SearchScreen({ navigation }) {
   const showVolumes = useCallback(() => navigation.navigate('Volumes'), [navigation]);
 
   function renderBody() {
-    if (text.trim() === '') return <RecentSearches onChoose={setText} />;
+    if (query === '') return <RecentSearches onChoose={setText} />;
     if (error) return <Pending error={error} retry={retry} />;
     if (!answer) return null;
     return (

@@ -1,6 +1,7 @@
 import { useFontFactor } from '../../state/settings.js';
 import { CHROME_SCALE_LIMIT, colors, textSizes } from '../../theme.js';
 import Span, { FontSizeContext, hasDevanagari } from './Span.js';
+import { textStyle } from './textStyle.js';
 
 // Devanagari needs room above and below for its marks.
 const LINE_HEIGHT = { latin: 1.4, devanagari: 1.7 };
@@ -24,7 +25,7 @@ export default function AppText({
     <FontSizeContext value={fontSize}>
       <Span
         color={color}
-        style={[{ fontSize, lineHeight: Math.round(fontSize * spacing) }, style]}
+        style={[textStyle(null, null, fontSize, Math.round(fontSize * spacing)), style]}
         maxFontSizeMultiplier={chrome ? CHROME_SCALE_LIMIT : undefined}
         {...spanProps}
       />

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Animated, Platform } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '../../state/motion.js';
 import { MOTION_MS } from '../../theme.js';
 
 /** Fades and rises into place when it first shows, unless the device asks for less motion. */

@@ -1,6 +1,7 @@
 import { Children, createContext, useContext } from 'react';
 import { Text } from 'react-native';
 import { fonts, textSizes } from '../../theme.js';
+import { textStyle } from './textStyle.js';
 
 // At one size, Devanagari looks smaller than Montserrat.
 const DEVANAGARI_ENLARGEMENT = 1.14;
@@ -8,7 +9,9 @@ const DEVANAGARI = /[\u0900-\u097f]/;
 const DEVANAGARI_RUN = /([\u0900-\u097f](?:[\u0900-\u097f\u200c\u200d .]*[\u0900-\u097f.])?)/;
 
 export const hasDevanagari = (children) =>
-  Children.toArray(children).some((child) => typeof child === 'string' && DEVANAGARI.test(child));
+  Array.isArray(children)
+    ? children.some(hasDevanagari)
+    : typeof children === 'string' && DEVANAGARI.test(children);
 
 /** The size of the enclosing AppText. */
 export const FontSizeContext = createContext(textSizes.body);
@@ -16,7 +19,7 @@ export const FontSizeContext = createContext(textSizes.body);
 // Neither font has the other's letters, so each run of Devanagari names its own.
 function DevanagariRun({ face, children }) {
   const fontSize = useContext(FontSizeContext) * DEVANAGARI_ENLARGEMENT;
-  return <Text style={{ fontFamily: fonts[face].devanagari, fontSize }}>{children}</Text>;
+  return <Text style={textStyle(fonts[face].devanagari, null, fontSize)}>{children}</Text>;
 }
 
 function inScriptRuns(child, face) {
@@ -35,8 +38,10 @@ function inScriptRuns(child, face) {
 /** Text inside an AppText, in its own face ('regular', 'italic' or 'bold') and colour. */
 export default function Span({ face = 'regular', color, style, children, ...textProps }) {
   return (
-    <Text style={[{ fontFamily: fonts[face].latin }, color && { color }, style]} {...textProps}>
-      {Children.map(children, (child) => inScriptRuns(child, face))}
+    <Text style={[textStyle(fonts[face].latin, color), style]} {...textProps}>
+      {hasDevanagari(children)
+        ? Children.map(children, (child) => inScriptRuns(child, face))
+        : children}
     </Text>
   );
 }

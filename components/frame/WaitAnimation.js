@@ -1,7 +1,7 @@
 import LottieView from 'lottie-react-native';
 import { StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import beads from '../../assets/beads.json';
+import { useReducedMotion } from '../../state/motion.js';
 
 export default function WaitAnimation() {
   return <LottieView source={beads} autoPlay={!useReducedMotion()} loop style={styles.animation} />;

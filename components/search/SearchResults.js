@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { keyToScript } from '../../sanskrit/transliterate.js';
 import { useScript } from '../../state/settings.js';
@@ -12,6 +12,10 @@ import { pageProps } from '../common/Page.js';
 import HeadwordRow from '../words/HeadwordRow.js';
 
 const words = strings.search;
+
+// A screenful is drawn first, and the rest once the user has paused.
+const FIRST_ROWS = 6;
+const REST_DELAY_MS = 120;
 
 const Result = memo(function Result({ result: { headword, form }, onOpen }) {
   const script = useScript();
@@ -27,10 +31,13 @@ const Result = memo(function Result({ result: { headword, form }, onOpen }) {
 
 function SearchResults({ answer, onOpen, onAnalyze, onShowVolumes }) {
   const list = useRef(null);
+  const [shownWhole, setShownWhole] = useState(null);
   const { results, closeMatches, inUninstalled, suggestAnalyzer } = answer;
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
+    const timer = setTimeout(() => setShownWhole(answer), REST_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [answer]);
 
   const hints = (closeMatches || inUninstalled > 0 || suggestAnalyzer) && (
@@ -61,7 +68,7 @@ function SearchResults({ answer, onOpen, onAnalyze, onShowVolumes }) {
       {...pageProps}
       ref={list}
       testID={`results for ${answer.query}`}
-      data={results}
+      data={shownWhole === answer ? results : results.slice(0, FIRST_ROWS)}
       keyExtractor={(_, index) => String(index)}
       renderItem={({ item }) => <Result result={item} onOpen={onOpen} />}
       ListHeaderComponent={hints || null}
@@ -71,7 +78,7 @@ function SearchResults({ answer, onOpen, onAnalyze, onShowVolumes }) {
         )
       }
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      initialNumToRender={7}
+      initialNumToRender={FIRST_ROWS}
       maxToRenderPerBatch={4}
       windowSize={3}
     />

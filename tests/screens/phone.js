@@ -12,7 +12,12 @@ jest.mock('expo-sqlite', () => {
         readOnly: imported.has(name),
       });
       return {
-        getAllAsync: async (sql, parameters) => sqlite.prepare(sql).all(...parameters),
+        prepareAsync: async (sql) => ({
+          executeAsync: async (parameters) => ({
+            getAllAsync: async () => sqlite.prepare(sql).all(...parameters),
+          }),
+          finalizeAsync: async () => {},
+        }),
         runAsync: async (sql, parameters) => sqlite.prepare(sql).run(...parameters),
         execAsync: async (sql) => sqlite.exec(sql),
         closeAsync: async () => sqlite.close(),

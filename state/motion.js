@@ -1,0 +1,10 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+/** Whether the device asks for less motion. */
+export const useReducedMotion = create(() => false);
+
+const update = (isReduced) => useReducedMotion.setState(isReduced, true);
+
+AccessibilityInfo.isReduceMotionEnabled().then(update);
+AccessibilityInfo.addEventListener('reduceMotionChanged', update);
