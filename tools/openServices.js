@@ -5,7 +5,6 @@ import { readCatalogue } from '../services/downloads/catalogue.js';
 import { createVolumes } from '../services/downloads/volumes.js';
 import { createServices } from '../services/index.js';
 import { openNodeDatabase } from '../storage/nodeDatabase.js';
-import { PACK_TABLES } from '../storage/schema/downloads.js';
 import { CONTENT_DATABASE, PACKS_DIR } from './paths.js';
 
 /** Answers as if the packs were installed, through views of their files: nothing is imported. */
@@ -14,7 +13,7 @@ async function volumesOver(packs) {
   for (const { id, remotePath } of packs) {
     await database.run(`ATTACH ? AS ${id}`, [path.join(PACKS_DIR, remotePath)]);
   }
-  for (const { name } of PACK_TABLES) {
+  for (const name of ['article', 'gloss']) {
     const holders = await database.all('SELECT schema FROM pragma_table_list(?)', [name]);
     const parts = holders.map(
       ({ schema }) => `SELECT '${schema}' AS pack_id, * FROM ${schema}.${name}`,

@@ -63,9 +63,9 @@ export async function openPackStore({ database, files }) {
 
     /** A batch to a transaction, so that even a nearly full device has room for the journal. */
     async removeRows(packId) {
-      for (const { name, batch } of PACK_TABLES) {
-        const sql = `DELETE FROM main.${name}
-          WHERE rowid IN (SELECT rowid FROM main.${name} WHERE pack_id = ? LIMIT ${batch})`;
+      for (const { name, key, batch } of PACK_TABLES) {
+        const sql = `DELETE FROM main.${name} WHERE pack_id = ?1
+          AND ${key} IN (SELECT ${key} FROM main.${name} WHERE pack_id = ?1 LIMIT ${batch})`;
         while ((await asOnlyWriter(() => database.run(sql, [packId]))).changes === batch);
       }
     },

@@ -7,13 +7,21 @@ export const DOWNLOAD_MIGRATIONS = [
      status TEXT NOT NULL,
      problem TEXT
    );
-   CREATE TABLE article (
+   CREATE TABLE article_text (
+     pack_id TEXT NOT NULL,
+     id INTEGER NOT NULL,
+     body TEXT NOT NULL,
+     PRIMARY KEY (pack_id, id)
+   );
+   CREATE TABLE article_of (
      pack_id TEXT NOT NULL,
      headword_id INTEGER NOT NULL,
-     body TEXT NOT NULL,
-     body_ru TEXT,
+     text_id INTEGER NOT NULL,
      PRIMARY KEY (pack_id, headword_id)
-   );
+   ) WITHOUT ROWID;
+   CREATE VIEW article AS
+     SELECT pack_id, headword_id, body, NULL AS body_ru
+     FROM article_of JOIN article_text USING (pack_id) WHERE id = text_id;
    CREATE TABLE gloss (
      pack_id TEXT NOT NULL,
      headword_id INTEGER NOT NULL,
@@ -28,9 +36,10 @@ export const DOWNLOAD_MIGRATIONS = [
    );`,
 ];
 
-// The tables that a pack may have: the same as above, without `pack_id`. A batch is about a megabyte.
+// The tables that a pack may have: those above, without `pack_id`. A search waits for one batch.
 export const PACK_TABLES = [
-  { name: 'article', key: 'headword_id', values: 'body, body_ru', batch: 1000 },
+  { name: 'article_text', key: 'id', values: 'body', batch: 1000 },
+  { name: 'article_of', key: 'headword_id', values: 'text_id', batch: 5000 },
   { name: 'gloss', key: 'headword_id', values: 'russian', batch: 5000 },
   { name: 'picture', key: 'id', values: 'jpeg', batch: 4 },
 ];

@@ -100,7 +100,7 @@ test('rows of an unfinished import do not show, while other volumes answer', asy
     if (IMPORTS_ARTICLES.test(sql)) seen.push(await dictionariesOf(app, 5));
   };
   await app.install(APTE);
-  assert.deepEqual(seen, [['fris'], ['fris'], ['fris']]);
+  assert.deepEqual(seen, Array(4).fill(['fris']));
 });
 
 for (const [moment, statement] of [

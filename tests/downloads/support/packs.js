@@ -3,8 +3,8 @@ import { hash } from 'node:crypto';
 import { mkdtempSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { ARTICLE_SCHEMA } from '../../../storage/schema/articles.js';
 import { PICTURE_SCHEMA } from '../../../storage/schema/pictures.js';
+import { GLOSS_SCHEMA, VOLUME_SCHEMA } from '../../../storage/schema/volumes.js';
 import { openTableWriter } from '../../../tools/content/pipeline/tableWriter.js';
 
 const SCRATCH = mkdtempSync(path.join(os.tmpdir(), 'sanskrit-downloads-'));
@@ -34,23 +34,28 @@ const rows = (length, rowOf) =>
   Array.from({ length }, (_, index) => ({ headword_id: headwordId(index), ...rowOf(index) }));
 
 function writeArticles(writer, count, word, width) {
-  writer.create(ARTICLE_SCHEMA);
+  const texts = Array.from({ length: count }, (_, id) => ({
+    id,
+    body: `${word} ${id}`.padEnd(width),
+  }));
+  writer.create(VOLUME_SCHEMA);
+  writer.insert('article_text', texts);
   writer.insert(
-    'article',
-    rows(count, (index) => ({ body: `${word} ${index}`.padEnd(width) })),
+    'article_of',
+    rows(count, (index) => ({ text_id: index })),
   );
 }
 
 // Larger than SQLite's cache, an import's batch and a phone's range.
-export const APTE = publish('apte', 2500, (writer) => writeArticles(writer, 2500, 'apte', 3500));
+export const APTE = publish('apte', 5000, (writer) => writeArticles(writer, 2500, 'apte', 3500));
 
-export const REVISED_APTE = publish('apte', 10, (writer) =>
+export const REVISED_APTE = publish('apte', 20, (writer) =>
   writeArticles(writer, 10, 'revised', 0),
 );
 
-export const FRIS = publish('fris', 40, (writer) => {
+export const FRIS = publish('fris', 60, (writer) => {
   writeArticles(writer, 20, 'fris', 0);
-  writer.create('CREATE TABLE gloss (headword_id INTEGER PRIMARY KEY, russian TEXT NOT NULL)');
+  writer.create(GLOSS_SCHEMA);
   writer.insert(
     'gloss',
     rows(20, (index) => ({ russian: `слово ${index}` })),

@@ -32,7 +32,7 @@ function newHeadword({ keys: [key], classes, gloss }) {
 function pointedAt({ classes, senses }) {
   if (classes.length > 0 || senses.join().length > POINTER_LENGTH) return [];
   const links = senses.flatMap(unpackSense).filter(({ type }) => type === 'link');
-  return links.flatMap(({ target }) => spellingsOf(target));
+  return links.flatMap(({ target }) => spellingsOf(target.replace('√', '')));
 }
 
 export function createAligner(index) {
@@ -51,8 +51,10 @@ export function createAligner(index) {
   function placeRecord(record) {
     let found = index.match(record);
     record.joinsBase = [...found.keys()].some(({ id }) => !extraHeadwords.has(id));
-    if (found.size === 0 && !record.isDefined)
+    if (found.size === 0 && !record.isDefined) {
       found = index.match({ keys: pointedAt(record), classes: [] });
+      record.isPointer = found.size > 0;
+    }
     if (found.size === 0) found = addExtra(record);
     for (const headword of found.keys()) {
       if (extraHeadwords.has(headword.id)) headword.gloss ||= record.gloss;
@@ -93,14 +95,16 @@ export function createAligner(index) {
     }
   }
 
-  /** Makes a function from a link's target, as this volume spells it, to a headword's key. */
+  /** Makes a function from a link's target, as this volume spells it, to a headword. */
   function linkResolver(records) {
-    const keys = new Map();
-    for (const { key, headwords } of records) {
-      if (!keys.has(key)) keys.set(key, headwords.keys().next().value.key);
-    }
-    return (target) =>
-      keys.get(target) ?? spellingsOf(target).flatMap((key) => index.homonymsOf(key))[0]?.key;
+    const byKey = Map.groupBy(records, ({ key }) => key);
+    return (target) => {
+      const key = target.replace('√', '');
+      const own = (byKey.get(key) ?? []).flatMap(({ headwords }) => [...headwords.keys()]);
+      const found =
+        own.length > 0 ? own : spellingsOf(key).flatMap((each) => index.homonymsOf(each));
+      return (key !== target && found.find(({ pos }) => pos === 'verb')) || found[0];
+    };
   }
 
   return { placeRecords, placeNested, linkResolver, extraHeadwords };

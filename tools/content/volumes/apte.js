@@ -5,8 +5,23 @@ import { formsInHeading, genderOfNominative, isNewMember, stemsOfNominative } fr
 import { createEntryWriter } from './entryWriter.js';
 import { isKey, restatesEnd, withClassNasals, withEnding } from './spelling.js';
 
-const TOKEN =
-  /\{#(?<sanskrit>.*?)#\}|\{@(?<bold>.*?)@\}|\{%(?<italic>.*?)%\}|\{(?<number>\d+)\}|\{c(?<conjugation>\d+)c\}|\{v(?<part>[IVX]+\.)v\}|<ab(?: [^>]*)?>(?<label>.*?)<\/ab>|<ls(?: n="(?<work>[^"]*)")?>(?<citation>.*?)<\/ls>|(?<preverbs>-*\bWITH\b)|(?<text>--|[^][^{<W-]*)/g;
+const TOKEN = new RegExp(
+  [
+    /\{#(?<sanskrit>.*?)#\}/,
+    /\{@(?<bold>.*?)@\}/,
+    /\{%(?<italic>.*?)%\}/,
+    /\{(?<number>\d+)\}/,
+    /\{c(?<conjugation>\d+)c\}/,
+    /\{v(?<part>[IVX]+\.)v\}/,
+    /<ab(?: [^>]*)?>(?<label>.*?)<\/ab>/,
+    /<ls(?: n="(?<work>[^"]*)")?>(?<citation>.*?)<\/ls>/,
+    /(?<preverbs>-*\bWITH\b)/,
+    /(?<text>--|[^][^{<W-]*)/,
+  ]
+    .map(({ source }) => source)
+    .join('|'),
+  'g',
+);
 const LABEL_CLASSES = new Map([
   ...['m', 'f', 'n'].map((gender) => [`${gender}.`, gender]),
   ...['a.', 'p. p.', 'pot. p.', 'pres. p.'].map((label) => [label, 'adj']),
@@ -180,6 +195,7 @@ function addToken(state, token) {
   else if (token.italic) addItalic(state, token.italic);
   else if (token.number) addNumber(state, token.number);
   else if (token.bold === '--Comp.') startSection(state, 'compounds', 'Compounds');
+  else if (/^(?!1$)\d+$/.test(token.bold) && state.depth > 0) entry.add('text', token.bold);
   else if (token.bold) addNumber(state, token.bold.replace(/\D/g, ''));
   else if (token.preverbs) startSection(state, 'preverbs', 'With prefixes');
   else if (token.part) {

@@ -98,6 +98,11 @@ export function createEntryWriter() {
       endNested();
       const senses = writer.finish().map(packSense);
       const written = nested.filter(({ from, to }) => to > from).map(withGloss);
+      // Of two compounds with one meaning, only the second states it.
+      for (let at = written.length - 2; at >= 0; at--) {
+        const [each, next] = [written[at], written[at + 1]];
+        if (each.members && !each.gloss && each.to === next.from) each.to = next.to;
+      }
       return withGloss({ homonym: '', ...main, senses, nested: written, ...head });
     },
   };

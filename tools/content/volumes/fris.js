@@ -70,7 +70,11 @@ const isVerb = ({ key, heading }) =>
 
 const PARTS = /; (?=(?:-?°-? ?)?[a-z]+\.)/;
 
-const russianGloss = (russian) => shortGloss(russian.replace(/(?:-?°-? ?)?\b[a-z]+\.,?/g, ''));
+const LABELS = /(?:-?°-? ?)?\b[a-z]{1,6}\.,?/g;
+const LITERAL_MEANING = /^букв\. "[^"]*"[;,] /;
+
+const russianGloss = (russian) =>
+  shortGloss(russian.replace(LITERAL_MEANING, '').replace(LABELS, ''));
 
 /** The gloss of the whole word, and of each part that opens with a word class: "m. сын". */
 function russianGlosses(russian) {
@@ -101,7 +105,8 @@ export function createFrisParser(abbreviations) {
         piece.text.split(LATIN_WORD).forEach((word, index, words) => {
           const isSanskrit = index % 2 === 1 && !/^[IV]+$|\.$/.test(word);
           const isLink = isSanskrit && POINTS_AHEAD.test(before + words.slice(0, index).join(''));
-          if (isLink) entry.add('link', word, keyOfRomanised(word));
+          if (isLink)
+            entry.add('link', word, (text.includes('pp. <') ? '√' : '') + keyOfRomanised(word));
           else entry.add(isSanskrit ? 'sanskrit' : 'text', word);
         });
       }
@@ -134,7 +139,7 @@ export function createFrisParser(abbreviations) {
         if (index > 0 || !record.isNested) entry.endSense();
         write(entry, ` ${part}`);
       });
-    entry.addMeaning(record.english);
+    entry.addMeaning(record.english.replace(LABELS, ''));
   }
 
   function describeNested(record, parent) {

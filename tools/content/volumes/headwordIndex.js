@@ -1,9 +1,27 @@
 // Finds headwords by key, and among the homonyms of a key those that a volume's record describes.
-import { junctionFold, spellingFold } from './spelling.js';
+import { looseSpelling } from '../lexicon/lemmaSpellings.js';
 
 const GENDERS = new Set(['m', 'f', 'n']);
 // Dictionaries disagree on where these parts of speech end.
 const NEIGHBOURS = { adj: ['pronoun', 'numeral'], pronoun: ['adj'], numeral: ['adj', 'noun'] };
+
+// Later forms are rare ones, which different roots may share.
+const MAIN_FORMS = 2;
+
+/** The same for all spellings of one word: anusvāra or nasal, doubled or single, b or v. */
+const spellingFold = (key) =>
+  looseSpelling(
+    key
+      .replaceAll('~', 'M')
+      .replaceAll('L', 'q')
+      .replace(/'|(?<=r)(?:d(?=D)|t(?=T))/g, ''),
+  );
+
+/** Coarser: also blind to what joining two words does to n, s and a final consonant. */
+const junctionFold = (key) =>
+  spellingFold(
+    key.replace(/R/g, 'n').replace(/z[wW]?/g, (s) => ({ zw: 'st', zW: 'sT' })[s] ?? 's'),
+  ).replace(/(?<=t)sT/, 'T');
 
 export const isGender = (wordClass) => GENDERS.has(wordClass);
 
@@ -35,7 +53,9 @@ function fitting(homonyms, classes) {
 const canTake = ({ pos }, [main]) => !pos || !main || (pos === 'verb') === (main === 'verb');
 
 const conjugatesAs = ({ verb }, forms) =>
-  verb?.presentStems?.some((stem) => forms.some((form) => form.slice(0, -2) === stem));
+  verb?.presentStems?.some((stem) =>
+    forms.slice(0, MAIN_FORMS).some((form) => form.slice(0, -2) === stem),
+  );
 
 export function createHeadwordIndex(headwords) {
   const indexes = [String, spellingFold, junctionFold].map((fold) => ({ fold, map: new Map() }));

@@ -42,11 +42,10 @@ export function createMacdonellMarker(abbreviations, wholeText) {
       const endsPhrase = /^(?:[,;:.)\]]| \(| ?$)/.test(pieces[index + 1] ?? '');
       const isSanskrit = isWord && (SANSKRIT_LETTER.test(word) || piece.includes('‡'));
       const isForm = isWord && endsPhrase && /[aiu]$/.test(word) && FORM_AHEAD.test(before);
+      const isRoot = /√[^√\p{L}]*$/u.test(before);
       const isPointedAt = isWord && POINTS_AHEAD.test(before);
-      const isLink =
-        isPointedAt &&
-        (isSanskrit || /√[^√]{0,4}$/.test(before) || (endsPhrase && /[aiu]$/.test(word)));
-      if (isLink) entry.add('link', word, keyOfRomanised(word));
+      const isLink = isPointedAt && (isSanskrit || isRoot || (endsPhrase && /[aiu]$/.test(word)));
+      if (isLink) entry.add('link', word, (isRoot ? '√' : '') + keyOfRomanised(word));
       else if (isSanskrit || isForm) entry.add('sanskrit', word.replaceAll('--', '–'));
       else entry.add('text', word.replaceAll('--', '–'));
       if (isLink || !(isSanskrit || isForm || /^[IVX]+$/.test(word)))

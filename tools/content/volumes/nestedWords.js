@@ -1,23 +1,15 @@
 // Works out the keys of the compounds and prefixed verbs that a record gives only in part.
 import { join } from '../../../sanskrit/sandhi/join.js';
+import { pausaForms } from '../../../sanskrit/sandhi/pausa.js';
 import { unique } from './spelling.js';
 
-// How a stem ends as the first member of a compound, before sandhi.
-const AS_FIRST_MEMBER = [
-  [/(?<=[ai])n$/, ''],
-  [/[sr]$/, 'H'],
-  [/[dD]$/, 't'],
-  [/[cjS]$/, 'k'],
-  [/[jSz]$/, 'w'],
-  [/B$/, 'p'],
-  [/^mahat$/, 'mahA'],
-];
+// As the first member of a compound, a stem in -an or -in loses its n.
+const asFirstMember = (stem) => stem.replace(/(?<=[ai])n$/, '').replace(/^mahat$/, 'mahA');
 
-function joinings(left, right) {
-  const changed = AS_FIRST_MEMBER.filter(([ending]) => ending.test(left));
-  const firsts = [...changed.map(([ending, to]) => left.replace(ending, to)), left];
-  return [...firsts.map((first) => join(first, right)), left + right];
-}
+const joinings = (left, right) => [
+  ...[...pausaForms(asFirstMember(left)), left].map((first) => join(first, right)),
+  left + right,
+];
 
 /** For each word that `word` names, the keys that it may have. `stems` are those of its parent. */
 export function keysOfNested({ keys, members, preverbs, stems: ownStems = [] }, stems) {

@@ -1,12 +1,8 @@
 // How the volumes' spellings of a word relate to the base dictionary's. All text is SLP1.
+import { classNasalOf } from '../../../sanskrit/sandhi/pausa.js';
 import { iastToKey } from '../../../sanskrit/transliterate.js';
-import { looseSpelling } from '../lexicon/lemmaSpellings.js';
 
 const VOWEL = 'aAiIuUfFxeEoO';
-const CLASS_NASALS = { N: 'kKgG', Y: 'cCjJ', R: 'wWqQ', n: 'tTdD', m: 'pPbB' };
-const NASAL_BEFORE = new Map(
-  Object.entries(CLASS_NASALS).flatMap(([nasal, stops]) => [...stops].map((stop) => [stop, nasal])),
-);
 const LAST_SYLLABLE = new RegExp(`[^${VOWEL}]*[${VOWEL}][^${VOWEL}]*$`);
 const GUNA = new RegExp(`ar(?=[^${VOWEL}]*$)`);
 const FIRST_CONSONANTS = new RegExp(`^[^${VOWEL}]*`);
@@ -29,24 +25,9 @@ export const keyOfRomanised = (word) =>
 /** aMga → aNga. The prefix saM- keeps its anusvāra, as in the base dictionary. */
 export const withClassNasals = (text) =>
   text.replace(
-    /(?<!sa)M(?=(.))|M(?=([pPbB]))/g,
-    (nasal, a, b) => NASAL_BEFORE.get(a ?? b) ?? nasal,
+    /(?<!(?<!va)sa)M(?=(.))|M(?=([pPbB]))/g,
+    (nasal, a, b) => classNasalOf(a ?? b) ?? nasal,
   );
-
-/** The same for all spellings of one word: anusvāra or nasal, doubled or single, b or v. */
-export const spellingFold = (key) =>
-  looseSpelling(
-    key
-      .replaceAll('~', 'M')
-      .replaceAll('L', 'q')
-      .replace(/'|(?<=r)(?:d(?=D)|t(?=T))/g, ''),
-  );
-
-/** Coarser: also blind to what joining two words does to n, s and a final consonant. */
-export const junctionFold = (key) =>
-  spellingFold(
-    key.replace(/R/g, 'n').replace(/z[wW]?/g, (s) => ({ zw: 'st', zW: 'sT' })[s] ?? 's'),
-  ).replace(/(?<=t)sT/, 'T');
 
 /** Stems as the base dictionary gives them: Bagavant → Bagavat, pitar → pitf, SreyaMs → Sreyas. */
 export const weakStems = (key) =>
