@@ -1,7 +1,6 @@
 // How often to expect a form that the corpus happens to lack, from its lemma's count and its tag.
 import { unpackTag } from './tags.js';
 
-const P = globalThis.P ?? {};
 // Rough shares of each value among a lemma's forms.
 const SHARES = {
   case: { nom: 0.36, acc: 0.22, ins: 0.09, dat: 0.02, abl: 0.03, gen: 0.07, loc: 0.07, voc: 0.005 },
@@ -25,9 +24,9 @@ const SHARES = {
 const SHARE_OF_OTHERS = 0.002;
 
 // What a word that the corpus never has is taken to count.
-const UNSEEN_LEMMA_COUNT = P.unseen ?? 0.1;
+const UNSEEN_LEMMA_COUNT = 0.1;
 // However common its lemma, a form that was never seen is rarer than one that was.
-const MOST_FOR_UNSEEN_FORM = P.cap ?? 0.4;
+const MOST_FOR_UNSEEN_FORM = 0.4;
 
 const shares = new Map();
 

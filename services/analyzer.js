@@ -32,7 +32,7 @@ function* splitAll(automaton, tokens) {
 }
 
 /** `ranksByParts` is false only in the benchmark, to score a ranking by frequency alone. */
-export function createAnalyzer({ forms, headwords, ranksByParts = !globalThis.P?.lik }) {
+export function createAnalyzer({ forms, headwords, ranksByParts = true }) {
   let contextModel;
 
   async function loadModel() {

@@ -10,11 +10,12 @@ const CODE = 0x7f;
 
 /** The node that a letter leads to, or 0. */
 export function step(edges, node, code) {
-  for (let index = node; ; index++) {
+  for (let index = node; index < edges.length; index++) {
     const edge = edges[index];
     if ((edge & CODE) === code) return edge >>> 8;
     if ((edge & CODE) > code || edge & LAST_EDGE) return 0;
   }
+  return 0;
 }
 
 export function follow(edges, node, letters) {

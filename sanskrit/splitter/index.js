@@ -4,9 +4,8 @@ import { follow, ROOT, step, summaryAt } from './automaton.js';
 import { bestPaths, FEWEST_PARTS, LIKELIEST } from './bestPaths.js';
 import { buildLattice } from './lattice.js';
 
-const P = globalThis.P ?? {};
-const SHORTEST_PATHS = P.k1 ?? 8;
-const LIKELIEST_PATHS = P.k2 ?? 3;
+const SHORTEST_PATHS = 8;
+const LIKELIEST_PATHS = 3;
 
 // Real words are long for their rarity; a string of tiny rare ones is a chance match. These bound how
 // unlikely a split may be, in nats. Plain Latin matches more by chance, and is oftener not Sanskrit.

@@ -5,19 +5,20 @@
 // word or Vedic form inside a split, or a word standing where it normally cannot.
 import { isVedic, logCountAsMember, logCountAsWord, partsIn } from './automaton.js';
 
-const P = globalThis.P ?? {};
 /** The log of the number of words that the counts come from. */
 export const LOG_TOTAL = Math.log(5.4e6);
 
-export const RARE_RULE_COST = P.rare ?? 3;
-export const NO_SANDHI_COST = P.nosandhi ?? 5;
-export const MISPLACED_COST = P.misplaced ?? 6;
+export const RARE_RULE_COST = 3;
+export const NO_SANDHI_COST = 5;
+export const MISPLACED_COST = 6;
+// A compound that is indexed as its members gives way to them.
+const WHOLE_COMPOUND_COST = 4;
 // Romanised text mostly has a space after a word that ends in a consonant; Devanagari cannot.
-const UNSPACED_COST = P.unspaced ?? 1.5;
+const UNSPACED_COST = 1.5;
 
 // A form is rare for its length if its log count is under this line.
-const RARE_LOG_COUNT = P.rareA ?? 8;
-const RARE_PER_SOUND = P.rareB ?? 1.2;
+const RARE_LOG_COUNT = 8;
+const RARE_PER_SOUND = 1.2;
 
 // Past this length a token is taken to be running text without its spaces.
 export const LONGEST_SPACED_TOKEN = 60;
@@ -46,18 +47,12 @@ export function weigh(edge, summary, isWholeToken) {
   const asWord = logCountAsWord(summary) - edge.wordCost;
   const asMember = logCountAsMember(summary) - edge.memberCost;
   const isWord = asWord >= asMember;
-  const logCount =
-    (isWord ? logCountAsWord(summary) : logCountAsMember(summary)) -
-    (P.adj ?? 0) * ((isWord ? edge.wordCost : 0) + edge.cost) -
-    (isWord && edge.to ? (P.inner ?? 0) : 0) +
-    (isWord ? 0 : (P.mem ?? 0));
-  const isRare =
-    logCount < Math.max(P.floor ?? -99, RARE_LOG_COUNT - RARE_PER_SOUND * edge.form.length);
-  const isWeak = !isWholeToken && (isRare || (!P.noVedic && isVedic(summary)));
+  const logCount = isWord ? logCountAsWord(summary) : logCountAsMember(summary);
+  const isRare = logCount < RARE_LOG_COUNT - RARE_PER_SOUND * edge.form.length;
+  const isWeak = !isWholeToken && (isRare || isVedic(summary));
   const isMisplaced = (isWord ? edge.wordCost : edge.memberCost) >= MISPLACED_COST;
   edge.parts = Math.max(partsIn(summary), isWeak ? 2 : 1) + (isMisplaced || edge.isLoose ? 1 : 0);
-  if (P.priv && edge.to && (edge.form === 'a' || edge.form === 'an')) edge.parts = 0;
-  if (partsIn(summary) > 1) edge.cost += P.whole ?? 4;
+  if (partsIn(summary) > 1) edge.cost += WHOLE_COMPOUND_COST;
   edge.score = (isWord ? asWord : asMember) - LOG_TOTAL - edge.cost;
   return edge;
 }

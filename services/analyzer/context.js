@@ -9,12 +9,11 @@ import { isMember } from '../../sanskrit/tags.js';
 import { pairBonus } from '../forms/records.js';
 import { AFFINITY_STEPS_PER_NAT, BOUNDARY, createClassifier } from './wordClasses.js';
 
-const P = globalThis.P ?? {};
 // Readings this much rarer than a form's commonest, or past this many, are not weighed in context.
-const READING_BEAM = P.beam ?? 7;
-const MOST_READINGS = P.most ?? 8;
+const READING_BEAM = 7;
+const MOST_READINGS = 8;
 // A neighbour this far behind the best is not worth going on from.
-const NEIGHBOUR_BEAM = P.nbeam ?? 8;
+const NEIGHBOUR_BEAM = 8;
 
 const NO_WORD = { rank: 0, backoff: 0 };
 const boundary = () => [{ reading: NO_WORD, wordClass: BOUNDARY, own: 0, before: 0, after: 0 }];
@@ -35,18 +34,13 @@ export function createContextModel(classTags, affinities) {
   function link(first, second) {
     if (!hasCorpus) return 0;
     const affinity = affinities[first.wordClass * size + second.wordClass] / AFFINITY_STEPS_PER_NAT;
-    return (
-      (P.wa ?? 1) * affinity +
-      (P.wp ?? 1) * (pairBonus(first.reading, second.reading) - first.reading.backoff)
-    );
+    return affinity + pairBonus(first.reading, second.reading) - first.reading.backoff;
   }
 
   function nodesOf(edge, readings) {
     const nodes = readings.map((reading) => {
       const { count, isRegular, lemmaCount, tag } = reading;
-      const weight =
-        count * (isRegular ? 1 : (P.irr ?? 1)) +
-        (isRegular ? expectedCount(lemmaCount, tag, hasCorpus) : 0);
+      const weight = count + (isRegular ? expectedCount(lemmaCount, tag, hasCorpus) : 0);
       const cost = edge.cost + (isMember(tag) ? edge.memberCost : edge.wordCost);
       const own = Math.log(weight) - LOG_TOTAL - cost;
       return { reading, wordClass: classOf(reading), own, before: 0, after: 0, merit: 0 };

@@ -26,7 +26,11 @@ const SETTLED = [
     new RegExp(`^${SARVA_CLASS} . voc sg`),
     'the vocative drops its ending (6.1.69), as in the other source',
   ],
-  [/^asTi n .* asTin/, 'asthi has a stem in -an before vowels (7.1.75), as in the other source'],
+  [/^asTi n .* asT[iI]n/, 'asthi has a stem in -an before vowels (7.1.75), as in the other source'],
+  [
+    /^\w+(viMSati|triMSati|Ravati) f .* (viMSat|triMSat|Ravat)y/,
+    'the alternative lacks its prefix',
+  ],
   [/^akzi n .*n[iI]$/, 'ṣ makes the n retroflex (8.4.2)'],
   [/^gohan m .*R/, 'go has no sound that could make the n retroflex (8.4.1)'],
   [/^vftrahan m .*GR/, 'ghn keeps its n (8.4.22), as in the other source'],

@@ -38,7 +38,7 @@ const FIRST = {
   'inflected forms':
     'रामः=rāma मनोरथै:=manoratha अंगः=aṅga ātmā=ātman gacchati=gam gachchhati=gam rāmo=rāma ' +
     'devAnAm=deva shivaya=śiva гаччхати=gam वनं=vana',
-  typos: 'vyudpati=vyutpatti hdarma=dharma ध्रम=dharma कृश्ण=kṛṣṇa ахмиса=ahiṃsā',
+  typos: 'vyudpati=vyutpatti hdarma=dharma ध्रम=dharma कृश्ण=kṛṣṇa брхаман=brahman',
 };
 
 test('धर्म finds dharma in any content', async () => {

@@ -12,10 +12,10 @@ import {
 } from '../../../services/analyzer/wordClasses.js';
 import { lemmaPairCode, pairCode } from '../../../services/forms/records.js';
 
-const LEAST_PAIR_COUNT = Number(process.env.LP ?? 2);
-const DISCOUNT = Number(process.env.DI ?? 1.1);
-const LEAST_LEMMA_PAIR_COUNT = Number(process.env.LL ?? 2);
-const LEMMA_DISCOUNT = Number(process.env.LD ?? 0.8);
+const LEAST_PAIR_COUNT = 2;
+const DISCOUNT = 1.1;
+const LEAST_LEMMA_PAIR_COUNT = 2;
+const LEMMA_DISCOUNT = 0.8;
 const SMOOTHING = 1;
 
 const toSteps = (ratio) =>

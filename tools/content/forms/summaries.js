@@ -11,9 +11,9 @@ const VEDIC_TEXTS =
 
 // A form is indexed as two words if the corpus has those this many times as often as the whole:
 // as members of a compound (mahā-bāho), or as words of a phrase (ca api, not the rare cāpin).
-const AS_COMPOUND = Number(process.env.AC ?? 1);
-const AS_PHRASE = Number(process.env.AP ?? 10);
-const AS_LEMMA = Number(process.env.AL ?? 1);
+const AS_COMPOUND = 1;
+const AS_PHRASE = 10;
+const AS_LEMMA = 1;
 const UNSEEN_COUNT = 0.5;
 
 const joined = (first, second) => withClassNasals(join(first, second));
@@ -69,8 +69,7 @@ export function summariesOf(corpus, attested, mostlySplit) {
   const laterForms = formsOutsideVeda(corpus, attested);
   const summaries = new Map();
   for (const [form, readings] of Map.groupBy(attested.readings, (reading) => reading.form)) {
-    const parts =
-      !process.env.NOATT && readings.every(({ headwordId }) => mostlySplit.has(headwordId)) ? 2 : 1;
+    const parts = readings.every(({ headwordId }) => mostlySplit.has(headwordId)) ? 2 : 1;
     summaries.set(form, { ...countsByRole(readings), parts, isVedic: !laterForms.has(form) });
   }
   for (const [form, { compound, phrase }] of joinedPairs(corpus, attested)) {

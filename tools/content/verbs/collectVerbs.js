@@ -12,6 +12,10 @@ function derivationsOf({ count, verb }, preverbs) {
   ].filter(Boolean);
 }
 
+/** With no tables, a prefixed verb speaks for a root that is not itself a headword. */
+const simpleVerbOf = (family, tables) =>
+  family.find(({ preverbs }) => preverbs.length === 0) ?? (tables.size === 0 ? family[0] : null);
+
 export function collectVerbs(headwords, tables) {
   const verbs = headwords.filter(({ pos }) => pos === 'verb');
   const rootKeys = new Set(verbs.flatMap(({ key, verb }) => [key, verb?.root]));
@@ -29,7 +33,7 @@ export function collectVerbs(headwords, tables) {
     ([root, family]) => ({
       ...principalParts(root, {
         tabled: tabled.get(root),
-        own: family.find(({ preverbs }) => preverbs.length === 0)?.headword.verb ?? undefined,
+        own: simpleVerbOf(family, tables)?.headword.verb ?? undefined,
         verbs: family.map(({ headword }) => headword.verb).filter(Boolean),
         isAttested: family.some(({ headword }) => headword.count > 0),
       }),

@@ -1,0 +1,131 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import fc from 'fast-check';
+import { iastToKey, keyToIast } from '../../sanskrit/transliterate.js';
+import { MAX_INPUT_LENGTH } from '../../services/analyzer.js';
+import { comparable } from '../../tools/bench/support/analyzerScore.js';
+import { openServices } from '../../tools/openServices.js';
+import { NEEDS_SOURCES, SEEDED } from '../support/content.js';
+
+const { analyzer } = await openServices();
+
+const tokensOf = async (text) => (await analyzer.analyze(text)).tokens;
+const segmentsOf = async (text) => (await tokensOf(text)).flatMap(({ splits }) => splits[0] ?? []);
+const spelling = (split) => split.map(({ form }) => keyToIast(form)).join(' ');
+
+/** The first reading of a word, as 'lemma feature feature…' with its features in a fixed order. */
+async function firstReading(text, index = 0) {
+  const [{ lemma, features }] = (await segmentsOf(text))[index].readings;
+  const order = ['person', 'gender', 'number', 'case', 'tense', 'voice', 'verbForm', 'derivation'];
+  return [keyToIast(lemma), ...order.map((name) => features[name])].filter(Boolean).join(' ');
+}
+
+test("any content reads rāmo'pi, and the core vocabulary's nouns and verbs", async () => {
+  assert.equal(spelling(await segmentsOf("rāmo'pi")), 'rāmaḥ api');
+  assert.equal(await firstReading("rāmo'pi"), 'rāma m sg nom');
+  assert.equal(await firstReading('dharmeṇa'), 'dharma m sg ins');
+  assert.equal(await firstReading('agacchan'), 'gam 3 pl imperfect active');
+});
+
+test('text past the limit is refused, and text at the limit is not', async () => {
+  await assert.rejects(analyzer.analyze('a'.repeat(MAX_INPUT_LENGTH + 1)), /limit is 500/);
+  assert.equal((await tokensOf('ca '.repeat(200).slice(0, MAX_INPUT_LENGTH))).length, 167);
+});
+
+test('any text gives tokens in place, with at most three splits, each with readings', async () => {
+  const pieces = [
+    ..."aāiīuṛeoṃḥktnrsśmyv '’-:|\n1%😀",
+    ...'रामोऽपि्ंः।',
+    ...'рама',
+    '\u200d',
+    '\u0301',
+  ];
+  const texts = fc.string({ unit: fc.constantFrom(...pieces), maxLength: 40 });
+  const holds = fc.asyncProperty(fc.oneof(texts, fc.string({ unit: 'binary' })), async (text) => {
+    for (const { surface, start, end, splits } of await tokensOf(text)) {
+      assert.equal(text.slice(start, end), surface);
+      assert.ok(splits.length <= 3);
+      assert.ok(splits.flat().every(({ readings }) => readings.length > 0));
+    }
+  });
+  await fc.assert(holds, SEEDED);
+});
+
+describe('the analyzer on the full content', NEEDS_SOURCES, () => {
+  const SPLITS = {
+    'rāmo’pi': 'rāmaḥ api',
+    "rāmo 'pi": 'rāmaḥ api',
+    रामोऽपि: 'rāmaḥ api',
+    "ramo'pi": 'rāmaḥ api',
+    पश्यैतां: 'paśya etām',
+    śrīrapi: 'śrīḥ api',
+    अज्ञानेनावृतं: 'ajñānena āvṛtam',
+    'rāmo vanaṃ gacchati': 'rāmaḥ vanam gacchati',
+    'tac chrutvā': 'tat śrutvā',
+    'sa uvāca': 'saḥ uvāca',
+    तस्मिंस्तु: 'tasmin tu',
+    rāmas: 'rāmaḥ',
+    'मा फलेषु कदाचन ॥२-४७॥': 'mā phaleṣu kadācana',
+    tvevāhaṃ: 'tu eva aham',
+    'Arjuna uvāca:\nnaiva': 'arjunaḥ uvāca na eva',
+    'tad dhi': 'tat hi',
+    'devā ūcuḥ': 'devāḥ ūcuḥ',
+    rājaputreṇa: 'rāja putreṇa',
+  };
+  for (const [text, forms] of Object.entries(SPLITS)) {
+    test(`${JSON.stringify(text)} is ${forms}`, async () => {
+      assert.deepEqual(
+        (await segmentsOf(text)).map(({ form }) => comparable(form)),
+        iastToKey(forms).split(' ').map(comparable),
+      );
+    });
+  }
+
+  const READINGS = {
+    karoti: 'kṛ 3 sg present active',
+    kurute: 'kṛ 3 sg present middle',
+    kriyate: 'kṛ 3 sg present passive',
+    cakāra: 'kṛ 3 sg perfect active',
+    abhūt: 'bhū 3 sg aorist active',
+    kārayati: 'kṛ 3 sg present active causative',
+    anvagacchat: 'anugam 3 sg imperfect active',
+    gatvā: 'gam absolutive',
+    gantum: 'gam infinitive',
+    vāgbhiḥ: 'vāc f pl ins',
+    śatapuṣpāsu: 'śatapuṣpā f pl loc',
+  };
+  for (const [form, reading] of Object.entries(READINGS)) {
+    test(`${form} is read as ${reading}`, async () => {
+      assert.equal(await firstReading(form), reading);
+    });
+  }
+
+  test('a direct hit comes first, and a far commoner split is still offered', async () => {
+    const [{ splits }] = await tokensOf('nāsam');
+    assert.equal(splits[0].length, 1);
+    assert.ok(splits.map(spelling).includes('na āsam'));
+  });
+
+  test('readings that differ in one feature are merged', async () => {
+    const [{ readings }] = await segmentsOf('phalam');
+    assert.deepEqual(readings[0].variants, { case: ['nom', 'acc'] });
+  });
+
+  test('a word agrees with its neighbour', async () => {
+    assert.equal(await firstReading('tasya devasya'), 'tad m sg gen');
+    assert.equal(await firstReading('tasya phalasya'), 'tad n sg gen');
+  });
+
+  test('junk is not recognised, and the words around it still are', async () => {
+    const tokens = await tokensOf('ca qwerty zxcvbn government टठडढण api');
+    assert.deepEqual(
+      tokens.map(({ splits }) => splits.length > 0),
+      [true, false, false, false, false, true],
+    );
+  });
+
+  test('a word of a long text is analysed in its place', async () => {
+    const text = `${'na ca | '.repeat(200)}tac chrutvā`;
+    assert.equal(spelling((await analyzer.analyzeAt(text, text.length - 2)).splits[0]), 'śrutvā');
+  });
+});
