@@ -42,12 +42,12 @@ describe('the declension reference, on a narrow phone', NEEDS_BROWSER, () => {
 
   test("Entry's Declension link declines the word in each of its genders", async () => {
     await openEntry(app.page, 'sundara');
-    await button(app.page, 'Declension').click();
+    await app.page.getByRole('link', { name: 'Declension' }).click();
     const tables = byTestId(app.page, 'paradigm');
     await tables.first().waitFor();
     const nominatives = await Promise.all((await tables.all()).map(cellsOf));
     assert.deepEqual(
-      nominatives.map(([first]) => first),
+      nominatives.map(([first]) => first.split('\n').at(-1)),
       ['sundaraḥ', 'sundarī', 'sundaram'],
     );
   });

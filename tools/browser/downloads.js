@@ -29,6 +29,11 @@ export async function deleteVolume(page, id) {
   await volume(page, id).shows('Not installed');
 }
 
-/** The bytes in the app's files. */
+/** The bytes in the app's files. The browser's own estimate lags while they are open. */
 export const bytesStored = (page) =>
-  page.evaluate(async () => (await navigator.storage.estimate()).usageDetails.fileSystem);
+  page.evaluate(async function sizeOf(entry) {
+    entry ??= await navigator.storage.getDirectory();
+    if (entry.kind === 'file') return (await entry.getFile()).size;
+    const sizes = await Array.fromAsync(entry.values(), sizeOf);
+    return sizes.reduce((sum, size) => sum + size, 0);
+  });
