@@ -9,7 +9,6 @@ import SchemeRow from '../components/schemes/SchemeRow.js';
 import HeadwordRow from '../components/words/HeadwordRow.js';
 import { services } from '../state/services.js';
 import { useSpelling } from '../state/settings.js';
-import { useDebounced } from '../state/useDebounced.js';
 import { useLoaded } from '../state/useLoaded.js';
 import { strings } from '../strings/index.js';
 import { colors, page, shared, space } from '../theme.js';
@@ -50,8 +49,9 @@ function headingOf(group, spell) {
 
 export default function BasicsScreen({ navigation }) {
   const [text, setText] = useState('');
-  const query = useDebounced(text.trim(), DEBOUNCE_MS);
-  const { data: found, error, retry } = useLoaded(useCallback(() => find(query), [query]));
+  const query = text.trim();
+  const load = useCallback(() => find(query), [query]);
+  const { data: found, error, retry } = useLoaded(load, null, query ? DEBOUNCE_MS : 0);
   const spell = useSpelling();
   const open = useCallback((schemeId) => navigation.navigate('Scheme', { schemeId }), [navigation]);
   const decline = (headwordId) => navigation.navigate('Scheme', { headwordId });

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Field from '../components/common/Field.js';
 import Pending from '../components/common/Pending.js';
@@ -28,11 +28,6 @@ export default function SearchScreen({ navigation }) {
   } = useLoaded(find, useInstalledIds(), query ? DEBOUNCE_MS : 0);
   const answered = answer?.query;
   const openEntry = useOpenEntry();
-
-  useEffect(() => {
-    // A failure here shows at the first search, which prepares again.
-    services.search.prepare().catch(() => {});
-  }, []);
 
   const open = useCallback(
     (headwordId) => {

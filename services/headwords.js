@@ -1,4 +1,5 @@
 import { dictionaryIdsIn } from './dictionaries.js';
+import { createTableCache } from './tableCache.js';
 
 const BY_IDS = 'SELECT * FROM headword WHERE id IN (SELECT value FROM json_each(?))';
 const BY_KEY =
@@ -24,6 +25,11 @@ const toHeadword = (row, volumeGloss) => ({
 });
 
 export function createHeadwords({ content, volumes }) {
+  const readRows = createTableCache(content, BY_IDS, (row) => row, {
+    keyColumn: 'id',
+    limit: 1000,
+  });
+
   async function withGlosses(rows) {
     const untranslated = rows.filter((row) => row.gloss_ru === null).map(({ id }) => id);
     const glosses =
@@ -34,7 +40,8 @@ export function createHeadwords({ content, volumes }) {
   return {
     /** Map of id to headword; unknown ids are left out. */
     async byIds(ids) {
-      const rows = await content.all(BY_IDS, [JSON.stringify([...ids])]);
+      const known = await readRows(ids);
+      const rows = [...ids].map((id) => known.get(id)).filter(Boolean);
       return new Map((await withGlosses(rows)).map((headword) => [headword.id, headword]));
     },
 

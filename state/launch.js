@@ -30,6 +30,11 @@ async function openStorage() {
   ]);
   Object.assign(services, records, createServices({ content, volumes }));
   useSettings.setState(settings);
+  // The indexes load while the first screen is drawn. A failure shows at their first use.
+  services.search
+    .prepare()
+    .then(services.analyzer.prepare)
+    .catch(() => {});
 }
 
 export async function launch() {

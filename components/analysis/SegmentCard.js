@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useScript, useSpelling } from '../../state/settings.js';
 import { featuresInFull, featuresInShort, lemmaName, wordLabel } from '../../strings/describe.js';
@@ -51,7 +51,7 @@ function Alternatives({ readings, onOpenEntry }) {
 }
 
 /** One word of an analysis: its form, lemma, grammar and meaning, then its other readings. */
-export default function SegmentCard({ segment, onOpenEntry, hasEntryButton }) {
+function SegmentCard({ segment, onOpenEntry, hasEntryButton }) {
   const spell = useSpelling();
   const [reading, ...others] = segment.readings;
   const { headword } = reading;
@@ -84,6 +84,8 @@ export default function SegmentCard({ segment, onOpenEntry, hasEntryButton }) {
     </Card>
   );
 }
+
+export default memo(SegmentCard);
 
 const styles = StyleSheet.create({
   card: { paddingTop: 2, gap: space.tight },

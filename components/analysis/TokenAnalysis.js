@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSpelling } from '../../state/settings.js';
+import { useGrowingCount } from '../../state/useGrowingCount.js';
 import { strings } from '../../strings/index.js';
 import { colors, shared, space } from '../../theme.js';
 import AppText from '../common/AppText.js';
@@ -8,11 +9,14 @@ import Card from '../common/Card.js';
 import Tile from '../common/Tile.js';
 import SegmentCard from './SegmentCard.js';
 
+const SEGMENTS_AT_ONCE = 4;
+
 /** One token of an analysis: its splits as tiles to choose from, and the chosen one's words. */
 export default function TokenAnalysis({ token, onOpenEntry, hasEntryButtons }) {
   const spell = useSpelling();
   const [chosen, setChosen] = useState(0);
   const { splits } = token;
+  const drawn = useGrowingCount(splits[chosen]?.length ?? 0, SEGMENTS_AT_ONCE);
 
   if (splits.length === 0) {
     return (
@@ -44,7 +48,7 @@ export default function TokenAnalysis({ token, onOpenEntry, hasEntryButtons }) {
           ))}
         </View>
       )}
-      {splits[chosen].map((segment, index) => (
+      {splits[chosen].slice(0, drawn).map((segment, index) => (
         <SegmentCard
           key={`${chosen} ${index}`}
           segment={segment}

@@ -2,7 +2,7 @@
 import { ROOT, step, summaryAt } from '../../sanskrit/splitter/automaton.js';
 import { unpackTag } from '../../sanskrit/tags.js';
 import { lemmaCountOf, tagsOfEnding, unpackRecipe } from './stemRecords.js';
-import { createTableCache } from './tableCache.js';
+import { createTableCache } from '../tableCache.js';
 
 const KEYS = '(SELECT value FROM json_each(?))';
 const RECIPES = `SELECT id AS key, entries FROM stem_recipe WHERE id IN ${KEYS}`;

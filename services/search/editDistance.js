@@ -47,10 +47,13 @@ function compile(text, alphabet) {
 }
 
 /** A Map of trie node to distance, for the keys within `maxEdits` edits of `text` in that alphabet. */
-export function nodesNear({ labels, sizes }, { text, alphabet, maxEdits }) {
+export function nodesNear({ labels, sizes, heights }, { text, alphabet, maxEdits }) {
   const { width, matches, firsts, seconds } = compile(text, ALPHABETS[alphabet]);
   const firstLane = MAX_EDITS - maxEdits;
   const found = new Map();
+  // A sound is written with two letters at most, and a last virāma may follow.
+  const lettersPerSound = alphabet === 'sounds' ? 1 : 2;
+  const leastLength = text.length - maxEdits - 1;
 
   function endWord(node, state, depth, lastLetter) {
     if (lastLetter !== NO_LETTER) state = advance(state, matches[depth++ * width + lastLetter]);
@@ -62,6 +65,7 @@ export function nodesNear({ labels, sizes }, { text, alphabet, maxEdits }) {
   }
 
   function visit(node, state, depth, context) {
+    if (depth + heights[node] * lettersPerSound < leastLength) return;
     if (labels[node] & ENDS_WORD) endWord(node, state, depth, firsts[context]);
     const row = depth * width;
     // With no edit left, only a matching letter goes on. Most children fail this cheap test.

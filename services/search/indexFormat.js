@@ -3,9 +3,11 @@
 // the same order, so those under one node are a range.
 
 export const INDEX_ARRAYS = {
-  // By node: the character code of its sound, with ENDS_WORD; the number of nodes in its subtree.
+  // By node: the character code of its sound, with ENDS_WORD; the number of nodes in its subtree;
+  // the most sounds that a key has after it.
   labels: Uint8Array,
   sizes: Int32Array,
+  heights: Uint8Array,
   // By word: its node, headword id, corpus count, place among all words from the commonest down,
   // and dictionary mask, with IS_ROOT.
   nodes: Int32Array,

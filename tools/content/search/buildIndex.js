@@ -4,7 +4,7 @@ const byKey = (a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)) || a.id - b
 const dictionaryCount = ({ dictionaries }) => dictionaries.toString(2).replaceAll('0', '').length;
 
 function buildTrie(keys) {
-  const [labels, sizes, nodes] = [[0], [0], []];
+  const [labels, sizes, heights, nodes] = [[0], [0], [0], []];
   const path = [0];
   const closeBelow = (depth) => {
     for (const node of path.splice(depth)) sizes[node] = labels.length - node;
@@ -19,13 +19,15 @@ function buildTrie(keys) {
       path.push(labels.length);
       labels.push(key.charCodeAt(depth));
       sizes.push(0);
+      heights.push(0);
     }
+    path.forEach((node, depth) => (heights[node] = Math.max(heights[node], key.length - depth)));
     labels[path.at(-1)] |= ENDS_WORD;
     nodes.push(path.at(-1));
     previous = key;
   }
   closeBelow(0);
-  return { labels, sizes, nodes };
+  return { labels, sizes, heights, nodes };
 }
 
 /** Among equally common words, one that more dictionaries hold comes first, then a shorter one. */
