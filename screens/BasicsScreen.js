@@ -1,17 +1,17 @@
 import { useCallback, useState } from 'react';
-import { Platform, SectionList, StyleSheet, View } from 'react-native';
+import { Platform, SectionList, View } from 'react-native';
 import AppText from '../components/common/AppText.js';
-import Field from '../components/common/Field.js';
 import Message from '../components/common/Message.js';
 import { pageProps } from '../components/common/Page.js';
 import Pending from '../components/common/Pending.js';
+import SearchBar from '../components/common/SearchBar.js';
 import SchemeRow from '../components/schemes/SchemeRow.js';
 import HeadwordRow from '../components/words/HeadwordRow.js';
 import { services } from '../state/services.js';
 import { useSpelling } from '../state/settings.js';
 import { useLoaded } from '../state/useLoaded.js';
 import { strings } from '../strings/index.js';
-import { colors, page, shared, space } from '../theme.js';
+import { colors, shared } from '../theme.js';
 
 const DEBOUNCE_MS = 150;
 const MOST_WORDS = 3;
@@ -58,16 +58,12 @@ export default function BasicsScreen({ navigation }) {
 
   return (
     <View style={shared.fill}>
-      <View style={styles.field}>
-        <Field
-          icon="search"
-          label={strings.basics.field}
-          placeholder={strings.basics.placeholder}
-          enterKeyHint="search"
-          value={text}
-          onChangeText={setText}
-        />
-      </View>
+      <SearchBar
+        label={strings.basics.field}
+        placeholder={strings.basics.placeholder}
+        value={text}
+        onChangeText={setText}
+      />
       {found ? (
         <SectionList
           {...pageProps}
@@ -107,5 +103,3 @@ export default function BasicsScreen({ navigation }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({ field: { ...page, paddingBottom: space.tight } });

@@ -1,15 +1,14 @@
 import { useCallback, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import AppText from '../components/common/AppText.js';
-import Field from '../components/common/Field.js';
 import Message from '../components/common/Message.js';
 import { pageProps } from '../components/common/Page.js';
 import Pending from '../components/common/Pending.js';
+import SearchBar from '../components/common/SearchBar.js';
 import NameCard from '../components/texts/NameCard.js';
 import { services } from '../state/services.js';
 import { useLoaded } from '../state/useLoaded.js';
 import { strings } from '../strings/index.js';
-import { page } from '../theme.js';
 
 const words = strings.texts;
 
@@ -24,16 +23,13 @@ export default function NamesScreen() {
   const { data: found, ...pending } = useLoaded(load);
   return (
     <>
-      <View style={styles.search}>
-        <Field
-          icon="search"
-          returnKeyType="search"
-          label={words.findName}
-          placeholder={words.findName}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </View>
+      <SearchBar
+        style={styles.search}
+        label={words.findName}
+        placeholder={words.findName}
+        value={query}
+        onChangeText={setQuery}
+      />
       {found ? (
         <FlatList
           {...pageProps}
@@ -54,4 +50,4 @@ export default function NamesScreen() {
   );
 }
 
-const styles = StyleSheet.create({ search: { ...page, paddingBottom: 0 } });
+const styles = StyleSheet.create({ search: { paddingBottom: 0 } });

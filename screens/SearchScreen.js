@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Field from '../components/common/Field.js';
+import { View } from 'react-native';
 import Pending from '../components/common/Pending.js';
+import SearchBar from '../components/common/SearchBar.js';
 import RecentSearches from '../components/search/RecentSearches.js';
 import SearchResults from '../components/search/SearchResults.js';
 import { useInstalledIds } from '../state/downloads.js';
@@ -10,7 +10,7 @@ import { services } from '../state/services.js';
 import { useLoaded } from '../state/useLoaded.js';
 import { useOpenEntry } from '../state/useOpenEntry.js';
 import { strings } from '../strings/index.js';
-import { page, shared, space } from '../theme.js';
+import { shared } from '../theme.js';
 
 const DEBOUNCE_MS = 150;
 
@@ -58,20 +58,14 @@ export default function SearchScreen({ navigation }) {
 
   return (
     <View style={shared.fill}>
-      <View style={styles.field}>
-        <Field
-          icon="search"
-          label={strings.search.field}
-          placeholder={strings.search.placeholder}
-          enterKeyHint="search"
-          value={text}
-          onChangeText={setText}
-          onSubmitEditing={() => rememberSearch(text)}
-        />
-      </View>
+      <SearchBar
+        label={strings.search.field}
+        placeholder={strings.search.placeholder}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={() => rememberSearch(text)}
+      />
       {renderBody()}
     </View>
   );
 }
-
-const styles = StyleSheet.create({ field: { ...page, paddingBottom: space.tight } });

@@ -5,6 +5,7 @@ import { soundsOf } from '../sanskrit/splitter/sounds.js';
 import { unpackTag } from '../sanskrit/tags.js';
 import { iastToKey } from '../sanskrit/transliterate.js';
 import { createReadingFinder } from './forms/readings.js';
+import { remembered } from './remembered.js';
 
 /** The spellings under which a typed form may be indexed. */
 function indexedSpellings(key) {
@@ -18,17 +19,20 @@ const bufferOf = (bytes) =>
 export function createForms({ content, headwords }) {
   const modelParts = new Map();
 
+  async function readModelPart(name) {
+    const row = await content.get('SELECT data FROM analyzer_model WHERE name = ?', [name]);
+    return row && bufferOf(row.data);
+  }
+
   /** One of the analyzer's large tables, as an ArrayBuffer, read once; null if there is none. */
   function modelPart(name) {
     if (!modelParts.has(name)) {
-      const loading = content.get('SELECT data FROM analyzer_model WHERE name = ?', [name]);
       modelParts.set(
         name,
-        loading.then((row) => row && bufferOf(row.data)),
+        remembered(() => readModelPart(name)),
       );
-      loading.catch(() => modelParts.delete(name));
     }
-    return modelParts.get(name);
+    return modelParts.get(name)();
   }
 
   const automaton = async () => new Uint32Array(await modelPart('forms'));

@@ -15,7 +15,7 @@ export function createServices({ content, volumes }) {
   const entries = createEntries({ content, volumes, headwords });
   const schemes = createSchemes({ content });
   const forms = createForms({ content, headwords });
-  const analyzer = createAnalyzer({ content, forms, headwords });
+  const analyzer = createAnalyzer({ forms, headwords });
   const search = createSearch({ content, volumes, headwords, forms, analyzer });
   const texts = createTexts({ content, headwords, analyzer });
   return { headwords, entries, schemes, forms, analyzer, search, texts };

@@ -2,16 +2,7 @@
 // A table is { stem, schemeId, genders, forms }: 8 cases by 3 numbers, each cell a list of forms.
 import { createDeclension } from '../sanskrit/declension/index.js';
 import { cleanText, cleanTextToKey, keyToPlain, scriptOf } from '../sanskrit/normalise.js';
-
-/** Runs `load` once, unless it fails. */
-function remembered(load) {
-  let loading = null;
-  return () =>
-    (loading ??= load().catch((error) => {
-      loading = null;
-      throw error;
-    }));
-}
+import { remembered } from './remembered.js';
 
 /** One table for each stem; genders that decline alike share theirs. */
 function tablesOf(stems, { paradigms, decline }) {

@@ -1,5 +1,6 @@
 // Dictionary search. docs/search.md gives the rules.
 import { dictionaryIdsIn, dictionaryMaskOf } from './dictionaries.js';
+import { remembered } from './remembered.js';
 import { MAX_RESULTS, orderTiers, withCloseHits } from './search/ordering.js';
 import { readQuery } from './search/query.js';
 import { closeHits, formHits, headwordHits } from './search/tiers.js';
@@ -22,15 +23,7 @@ function uninstalledCount({ literal, variant, form }, installed) {
 }
 
 export function createSearch({ content, volumes, headwords, forms, analyzer }) {
-  let loading = null;
-
-  function openIndex() {
-    loading ??= loadIndex(content).catch((error) => {
-      loading = null;
-      throw error;
-    });
-    return loading;
-  }
+  const openIndex = remembered(() => loadIndex(content));
 
   async function find(input) {
     const query = readQuery(input);

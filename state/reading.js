@@ -1,19 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { create } from 'zustand';
+import { change, createRevision } from './revisions.js';
 import { services } from './services.js';
-import { saved } from './toast.js';
 
-/** Numbers that rise with each change: reasons to read the bookmarks or the positions again. */
-export const useBookmarksRevision = create(() => 0);
-export const usePositionsRevision = create(() => 0);
-
-/** Resolves to whether the write succeeded. */
-async function change(revision, write) {
-  const isSaved = await saved(write);
-  revision.setState((count) => count + 1, true);
-  return isSaved;
-}
+export const useBookmarksRevision = createRevision();
+export const usePositionsRevision = createRevision();
 
 export const savePosition = (position) =>
   change(usePositionsRevision, services.positions.save(position));

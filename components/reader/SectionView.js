@@ -1,14 +1,6 @@
-import {
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useImperativeHandle,
-  useMemo,
-  useState,
-} from 'react';
+import { useCallback, useDeferredValue, useImperativeHandle, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { isInCommentary } from '../../services/texts/scrollPosition.js';
-import { services } from '../../state/services.js';
 import { useFontFactor, useScript } from '../../state/settings.js';
 import { shared, space } from '../../theme.js';
 import NamesSheet from './NamesSheet.js';
@@ -48,11 +40,6 @@ export default function SectionView({ ref, section, position, onGo }) {
   useImperativeHandle(ref, () => ({
     currentPassage: () => passages.find(({ id }) => id === positionRef.current.passageId),
   }));
-
-  useEffect(() => {
-    // A failure here shows in the word sheet, which loads the analyzer again.
-    if (isWhole && passages[0].sanskrit) services.analyzer.prepare().catch(() => {});
-  }, [isWhole, passages]);
 
   const toggle = useCallback((id) => setOpenIds((ids) => toggled(ids, id)), []);
   const head = useMemo(() => <SectionHead section={section} />, [section]);

@@ -3,6 +3,7 @@ import { iastToKey } from '../../sanskrit/transliterate.js';
 import { BASE_DICTIONARY } from '../../services/dictionaries.js';
 import { stageResult } from '../content/buildContent.js';
 import { chapterFiles, readChapter } from '../content/corpus/conllu.js';
+import { isTuningChapter } from '../content/corpus/heldOut.js';
 import { commonestFirst, corpusLemmas, genderOfType } from '../content/lexicon/lemmas.js';
 import { readStemLists } from '../content/lexicon/stemLists.js';
 import { sourceFolder } from '../content/pipeline/sources.js';
@@ -21,7 +22,7 @@ const print = (name, part, whole) =>
 function* nounsOutsideCompounds() {
   for (const file of chapterFiles(sourceFolder('corpus'))) {
     const { id, sentences } = readChapter(file);
-    if (id % 100 !== 0) continue;
+    if (!isTuningChapter(id)) continue;
     for (const { words } of sentences) {
       const isFree = (word, index) => !words[index - 1]?.features.includes('Case=Cpd');
       yield* words.filter(

@@ -1,6 +1,6 @@
 // The corpus's lemmas, each with the part of speech and the genders that its words mostly have.
+import { posOf } from '../corpus/features.js';
 
-const PART_OF_SPEECH = { NOUN: 'noun', ADJ: 'adj', VERB: 'verb', PRON: 'pronoun', NUM: 'numeral' };
 // The corpus has these two characters for ḷ and ṝ in a few lemmas.
 const repaired = (key) => key.replace('\uffb1', 'x').replace('\uffde', 'F');
 const GENDER = { Masc: 'm', Fem: 'f', Neut: 'n' };
@@ -42,7 +42,7 @@ export function corpusLemmas(corpus) {
       const type = types[index];
       const gender = genderOfType(type);
       count += type.count;
-      addCount(tags, PART_OF_SPEECH[type.upos] ?? 'indecl', type.count);
+      addCount(tags, posOf(type), type.count);
       if (gender) addCount(all, gender, type.count);
       if (gender && freeCounts[index] > 0) addCount(free, gender, freeCounts[index]);
     }
