@@ -29,6 +29,15 @@ test('there are 68 schemes, each with its table, examples and notes in both lang
   }
 });
 
+test('a scheme in three genders shows the feminine with its own stem', async () => {
+  const feminines = [];
+  for (let id = 50; id <= 56; id++) {
+    const { tables } = await schemes.byId(id);
+    feminines.push(keyToIast(tables.find(({ genders }) => genders.includes('f')).forms[0][0][0]));
+  }
+  assert.equal(feminines.join(' '), 'yoginī bhagavatī gacchantī mahatī śreyasī viduṣī pratīcī');
+});
+
 test('schemes are found by word, form, ending, title or number, in any script', async () => {
   const found = async (query) => (await schemes.list(query)).map(({ key }) => keyToIast(key));
   for (const query of ['rājan', 'rajan', 'राजन्', 'раджан', ' Rājñā ', 'king', 'царь', '42']) {

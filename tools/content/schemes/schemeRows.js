@@ -29,10 +29,10 @@ export function schemeRows(models, headwords, { stemsOf, paradigms }) {
     const { group, ending = '', title, meaning, examples, en, ru } = notes.get(model.key);
     const isWordClass = WORD_CLASSES.includes(group);
     const pos = isWordClass ? group : 'noun';
+    // Asked for together, since a feminine's stem depends on there being a masculine: bhagavatī.
+    const found = stemsOf({ key: model.key, pos, genders: model.genders });
     const stems = model.genders.flatMap((gender) =>
-      stemsOf({ key: model.key, pos, genders: [gender] }).filter(
-        (stem) => genderOf(stem) === gender,
-      ),
+      found.filter((stem) => genderOf(stem) === gender),
     );
     return {
       id: model.id,
