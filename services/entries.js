@@ -9,8 +9,8 @@ const ENTRY = `
     (SELECT json_group_array(json_array(title, value ->> 1))
       FROM json_each(texts) JOIN usage_text ON usage_text.id = value ->> 0) AS texts
   FROM headword
-  LEFT JOIN article ON article.headword_id = headword.id
-  LEFT JOIN usage ON usage.headword_id = headword.id
+  LEFT JOIN article_text ON article_text.id = text_id
+  LEFT JOIN usage USING (rank)
   WHERE headword.id = ?`;
 
 const EXPANSION = `

@@ -1,6 +1,6 @@
 // `key` is SLP1; IAST and Devanagari derive from it, and the declension scheme from key and gender.
 // `dictionaries` is a bit mask (services/dictionaries.js). A verb's `conjugation` is the JSON of
-// [classes, voices].
+// [classes, voices]. `text_id` is the row of its article, if the base volume has one.
 export const HEADWORD_SCHEMA = `
   CREATE TABLE headword (
     id INTEGER PRIMARY KEY,
@@ -15,15 +15,16 @@ export const HEADWORD_SCHEMA = `
     dictionaries INTEGER NOT NULL,
     gloss TEXT NOT NULL,
     gloss_ru TEXT,
-    conjugation TEXT
+    conjugation TEXT,
+    text_id INTEGER
   );
   CREATE INDEX headword_by_key ON headword (key);
 `;
 
-// For attested headwords. `forms` is the JSON of [form, features id, count] lists, and `texts` of
-// [text id, uses per million words] lists.
+// For attested headwords, by rank. `forms` is the JSON of [form, features id, count] lists, and
+// `texts` of [text id, uses per million words] lists.
 export const USAGE_SCHEMA = `
-  CREATE TABLE usage (headword_id INTEGER PRIMARY KEY, forms TEXT NOT NULL, texts TEXT NOT NULL);
+  CREATE TABLE usage (rank INTEGER PRIMARY KEY, forms TEXT NOT NULL, texts TEXT NOT NULL);
   CREATE TABLE usage_features (id INTEGER PRIMARY KEY, features TEXT NOT NULL);
   CREATE TABLE usage_text (id INTEGER PRIMARY KEY, title TEXT NOT NULL);
 `;

@@ -11,57 +11,43 @@ export const files = ['vocabulary'];
 const starterBody = ({ en }) =>
   packArticle([{ senses: en.split('; ').map((text) => [{ type: 'text', text }]) }]);
 
+const byKey = (first, second) => (first.key < second.key ? -1 : Number(first.key > second.key));
+
 export function run({ resultOf, tables }) {
   const headwords = resultOf('headwords').headwords.sort((first, second) => first.id - second.id);
   const articles = resultOf('articles');
   const vocabulary = new Map(readVocabulary().map((block) => [block.headword.id, block]));
 
-  tables.create(HEADWORD_SCHEMA);
-  tables.insert(
-    'headword',
-    headwords.map(
-      ({
-        id,
-        key,
-        pos,
-        gender,
-        genders,
-        isRoot,
-        frequency,
-        count,
-        rank,
-        dictionaries,
-        gloss,
-        verb,
-      }) => ({
-        id,
-        key,
-        pos,
-        gender,
-        genders: genders.join(''),
-        is_root: Number(isRoot),
-        frequency,
-        count,
-        rank,
-        dictionaries,
-        gloss: vocabulary.get(id)?.en ?? articles?.glosses.get(id) ?? gloss ?? '',
-        gloss_ru: vocabulary.get(id)?.ru,
-        conjugation: verb ? JSON.stringify([verb.classes, verb.voices]) : null,
-      }),
-    ),
-  );
+  const withArticles = headwords.filter(({ id }) => articles?.bodies.has(id) ?? true).sort(byKey);
+  const textIds = new Map(withArticles.map(({ id }, index) => [id, index + 1]));
 
-  const articleRow = ({ id }) => {
+  const headwordRow = ({ id, key, pos, gender, genders, isRoot, verb, gloss, ...headword }) => ({
+    id,
+    key,
+    pos,
+    gender,
+    genders: genders.join(''),
+    is_root: Number(isRoot),
+    frequency: headword.frequency,
+    count: headword.count,
+    rank: headword.rank,
+    dictionaries: headword.dictionaries,
+    gloss: vocabulary.get(id)?.en ?? articles?.glosses.get(id) ?? gloss ?? '',
+    gloss_ru: vocabulary.get(id)?.ru,
+    conjugation: verb ? JSON.stringify([verb.classes, verb.voices]) : null,
+    text_id: textIds.get(id),
+  });
+  tables.create(HEADWORD_SCHEMA);
+  tables.insert('headword', headwords.map(headwordRow));
+
+  const textRow = ({ id }) => {
     const block = vocabulary.get(id);
     return {
-      headword_id: id,
+      id: textIds.get(id),
       body: articles ? articles.bodies.get(id) : starterBody(block),
       body_ru: block && JSON.stringify({ senses: block.senses, isAbridged: block.isAbridged }),
     };
   };
   tables.create(ARTICLE_SCHEMA);
-  tables.insert(
-    'article',
-    headwords.map(articleRow).filter(({ body }) => body),
-  );
+  tables.insert('article_text', withArticles.map(textRow));
 }

@@ -79,7 +79,7 @@ export function run({ resultOf, tables }) {
     featuresId,
   );
   const textsOf = textsByHeadword(corpus, joined, titles);
-  const ids = joined.headwords.filter(({ count }) => count > 0).map(({ id }) => id);
+  const attested = joined.headwords.filter(({ count }) => count > 0);
 
   tables.create(USAGE_SCHEMA);
   tables.insert(
@@ -92,8 +92,8 @@ export function run({ resultOf, tables }) {
   );
   tables.insert(
     'usage',
-    ids.map((id) => ({
-      headword_id: id,
+    attested.map(({ id, rank }) => ({
+      rank,
       forms: JSON.stringify(formsOf(id)),
       texts: JSON.stringify(textsOf(id)),
     })),
