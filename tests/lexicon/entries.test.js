@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import fc from 'fast-check';
 import { senseText, unpackArticle } from '../../services/articleFormat.js';
 import { stageResult } from '../../tools/content/buildContent.js';
-import { readStemLists } from '../../tools/content/lexicon/stemLists.js';
-import { sourceFolder } from '../../tools/content/pipeline/sources.js';
 import { openServices } from '../../tools/openServices.js';
 import { answer } from '../../tools/query/entry.js';
-import { NEEDS_SOURCES } from '../support/content.js';
+import { listedStems, stemsNotFound } from '../../tools/reports/exactSearch.js';
+import { NEEDS_SOURCES, SEEDED } from '../support/content.js';
 
 const services = await openServices();
 const { content, headwords, entries } = services;
@@ -78,12 +78,12 @@ describe('entries', NEEDS_SOURCES, () => {
     assert.equal((await open('bakatva')).usage, null);
   });
 
-  test('at least 99% of the listed stems are headwords', async () => {
-    const keys = new Set(
-      (await content.all('SELECT key FROM headword WHERE dictionaries & 1')).map(({ key }) => key),
-    );
-    const { stems } = readStemLists(sourceFolder('grammar-tables'));
-    assert.ok(stems.filter((stem) => keys.has(stem)).length >= stems.length * 0.99);
+  test('search finds at least 99% of a sample of the listed stems as exact matches', async () => {
+    const stems = listedStems();
+    const stem = fc.noBias(fc.nat(stems.length - 1)).map((index) => stems[index]);
+    const sample = fc.sample(stem, { ...SEEDED, numRuns: 2000 });
+    const missed = await stemsNotFound(services.search, sample);
+    assert.ok(missed.length <= sample.length / 100, missed.join());
   });
 
   test("at least 98.5% of the corpus's words are counted under an article", async () => {
@@ -94,19 +94,21 @@ describe('entries', NEEDS_SOURCES, () => {
     assert.ok(counted >= words.length * 0.985);
   });
 
-  test('no article is empty or has leftover markup, and no link is dead', async () => {
+  test('no article is empty or has leftover markup or stray marks, and no link is dead', async () => {
     const rows = await content.all(
-      'SELECT key, gloss, body FROM headword LEFT JOIN article ON headword_id = id WHERE dictionaries & 1',
+      'SELECT key, gloss, body FROM headword LEFT JOIN article_text ON article_text.id = text_id WHERE dictionaries & 1',
     );
     const keys = new Set(rows.map(({ key }) => key));
     const leftover = /<\/?[a-z]|&#?\w+;|[⟦⟧{}$^\ufffd]|\bLit\.| [,;]|\( | \)|  |^ | $/;
+    const strayMark =
+      /Gk\. ?\d|[,;] ?[,;:)\]]|[,;]\.|\p{L}\.\.(?!\.)|\(\)|\[\]|\([,;]|:\d\.|[">]| ”|“ |^[,;.]|[,;]$/u;
     const faults = [];
     for (const { key, gloss, body } of rows) {
       const senses = unpackArticle(body ?? '').flatMap((section) => section.senses);
       const lines = [gloss, ...senses.map(senseText)];
       const isDead = ({ type, target }) =>
         type === 'link' && target && !keys.has(target.replace('√', ''));
-      const fault = lines.find((line) => !line || leftover.test(line));
+      const fault = lines.find((line) => !line || leftover.test(line) || strayMark.test(line));
       if (senses.length === 0 || fault !== undefined || senses.flat().some(isDead))
         faults.push(`${key}: ${fault}`);
     }

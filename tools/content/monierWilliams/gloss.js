@@ -9,6 +9,7 @@ import {
   SANSKRIT,
   withoutAccents,
 } from './paragraph.js';
+import { withoutStrayMarks } from './punctuation.js';
 
 const LONGEST = 70;
 const ENOUGH = 24;
@@ -39,7 +40,11 @@ const LEADING_APPARATUS =
 const TRAILING_APPARATUS = /(?:[ ,;:=]|\b(?:cf|Sch|Comm|g|ib|q\.v|&c)\.|\b(?:and|or|Comm\. on)$)+$/;
 
 /** Cuts a gloss to a line, at a comma or semicolon where there is one. */
-export function shorten(text) {
+export function shorten(gloss) {
+  const text = withoutStrayMarks(gloss)
+    .replace(/ \.(?= |$)/g, '')
+    .replace(/^[ ,;.]+/, '')
+    .trim();
   if (text.length <= LONGEST) return text;
   const head = text.slice(0, LONGEST + 1);
   const stop = Math.max(head.lastIndexOf(','), head.lastIndexOf(';'));

@@ -1,5 +1,6 @@
 // Puts a paragraph's punctuation right, and breaks a long one into lines.
 import { CITATION } from './paragraph.js';
+import { withoutStrayMarks } from './punctuation.js';
 
 const LONG_PARAGRAPH = 260;
 const LONG_LINE = 420;
@@ -37,7 +38,9 @@ function markGreek(text) {
   });
   return (
     text.slice(0, start) +
-    marked.replace(/\[Greek\](?: ?, \[Greek\])+/g, '[Greek]').replace(/Gk\.\[/g, 'Gk. [')
+    marked
+      .replace(/\[Greek\](?: ?, \[Greek\])+/g, '[Greek]')
+      .replace(/Gk\. ?(?:\[Greek\]|\d)/g, 'Gk. [Greek]')
   );
 }
 
@@ -46,26 +49,26 @@ const decodeLetter = (whole, inner, innerCode, first, firstCode) => {
   return ((inner?.toLowerCase() ?? first) + accent).normalize('NFC');
 };
 
-export const cleanParagraph = (text) =>
+const decoded = (text) =>
   markGreek(text.replace(CODED_LETTER, decodeLetter))
     .replace(/\^([aiu])/g, (_, vowel) => `${vowel}\u0300`.normalize('NFC'))
-    .replace(/[\^@`]|(?<=\p{L})\d(?=\p{L})|(?<!\.)\}/gu, '')
+    .replace(/[\^@`>]|(?<=\p{L})\d(?=\p{L})|(?<!\.)\}/gu, '')
     .replace(/\.\} ?\./g, '.}')
-    .replace(/, ?\.(?!\.)/g, '.')
     .replace(/(?<=(?:Pers\.|Arab\.|Arabic|Hind\.|=) ?)\$/g, '[Arabic script]')
     .replace(/\$/g, '[sign]')
     .replace(/:\d⟧/g, '⟧')
     .replace(/⟧ :(\d)/g, '⟧ $1.')
+    .replace(/Lit\. , (?=\(\p{Ll})/gu, 'Lit. ')
+    .replace(/ ?\bLit\.(?= ?[,;)]|$)/g, '')
+    .replace(/(?<=[ (-]):(?=\d)/g, '')
+    .replace(/ \.\. /g, ' … ')
     .replace(/\bPreverb\. /g, '')
     .replace(/\b([mfn]) \( (⟦[^⟧]*⟧) \) \./g, '$1. $2')
     .replace(/\( ?\(((?:[^()]|\((?:[^()]|\([^()]*\))*\))*)\) ?\)/g, '[$1]')
     .replace(/" ?([^"]*?) ?"/g, '“$1”')
-    .replace(/([,;:])(?: ?[,;])+/g, '$1')
-    .replace(/, ?([;:)\]])/g, '$1')
-    .replace(/([([]) ?[,;]/g, '$1')
-    .replace(/(?<!\.)\.((?: ?[)\]])?) \.(?!\.)/g, '.$1')
-    .replace(/ ([?!])/g, '$1')
-    .replace(/ ?\( ?\)/g, '');
+    .replace(/'?"/g, '');
+
+export const cleanParagraph = (text) => withoutStrayMarks(decoded(text));
 
 // Cuts at semicolons and colons no deeper than `deepest`, but not inside a citation or Sanskrit.
 function cutAt(text, deepest, shortest) {
