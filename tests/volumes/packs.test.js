@@ -5,6 +5,7 @@ import { before, describe, test } from 'node:test';
 import { articleText, unpackArticle } from '../../services/articleFormat.js';
 import { dictionaryById } from '../../services/dictionaries.js';
 import { stageResult } from '../../tools/content/buildContent.js';
+import { headwordId } from '../../tools/content/lexicon/identity.js';
 import { openServices } from '../../tools/openServices.js';
 import { PACKS_DIR } from '../../tools/paths.js';
 import { NEEDS_SOURCES } from '../support/content.js';
@@ -14,7 +15,7 @@ const VOLUMES = Object.keys(SOURCE_RECORDS);
 
 // A 3 after a vowel is no code: it marks a prolonged vowel in Vedic quotations.
 const LEFTOVERS =
-  /[{}>¦¤‡@#\\^%$~]|<\S|&(?!c;)\w+;|\[Pag|--|[aiuAIU]10|[rcntdRCNTD]2|[gknGKN]4|[mnMN]5/;
+  /[{}>¦¤‡@#\\^%$~]|<\S|&(?!c;)\w+;|[a-z]'S\b|\[Pag|--|[aiuAIU]10|[rcntdRCNTD]2|[gknGKN]4|[mnMN]5/;
 
 describe('the packs', NEEDS_SOURCES, () => {
   let services;
@@ -70,11 +71,43 @@ describe('the packs', NEEDS_SOURCES, () => {
     });
   }
 
+  test('explanations and glosses have no leftover markup or codes', async () => {
+    const explanations = await services.content.all(
+      "SELECT expansion AS text FROM abbreviation WHERE dictionary <> 'mw'",
+    );
+    const glosses = result.extraHeadwords.map(({ gloss }) => ({ text: gloss }));
+    const russian = packs.fris.prepare('SELECT russian AS text FROM gloss').all();
+    for (const rows of [explanations, glosses, russian]) {
+      assert.ok(rows.length > 2000);
+      assert.deepEqual(
+        rows.map(({ text }) => text).filter((text) => LEFTOVERS.test(text)),
+        [],
+      );
+    }
+  });
+
+  test('a mistyped headword, a pointer or a guide to spelling makes no word', () => {
+    const keys = new Set(result.extraHeadwords.map(({ key }) => key));
+    const junk = ['piRda', 'IIImA', 'yAgin', 'liMp', 'pfcC', 'gAMg', 'samp'];
+    assert.deepEqual(
+      junk.filter((key) => keys.has(key)),
+      [],
+    );
+  });
+
+  test('an unlabelled verb in -īkṛ is a verb, under the id that favourites hold', () => {
+    const { id, pos } = result.extraHeadwords.find(({ key }) => key === 'vimalIkf');
+    assert.deepEqual([id, pos], [headwordId({ key: 'vimalIkf', pos: null }), 'verb']);
+  });
+
   for (const [key, pos, ...meanings] of [
     ['Darma', 'noun', /Religion/, /established order/, /обычай/, /Satzung/],
     ['agni', 'noun', /Fire/, /fire/, /огонь/, /Feuer/],
     ['Bagavat', 'adj', /Glorious/, /fortunate/, /[а-я]/, /glücklich/],
     ['pitf', 'noun', /A father/, /father/, /отец/, /Vater/],
+    ['yogin', 'noun', /ascetic/, /devotee/, /аскет/, /^yogin \(von yoga\)/],
+    ['sarva', 'pronoun', /\n1\. All/, /entire/, /весь/, /^sarva\n.*jeder/s],
+    ['SarIra', 'noun', /body/, /body/, /^śarīra .*тело/s, /Leib/],
     ['kf', 'verb', /To do/, /make, do/, /делать/, /machen/],
     ['kF', 'verb', /scatter/, /scatter|pour/, /kirati/, /ausstreuen/],
     ['gam', 'verb', /To go/, /go, move/, /прийти/, /gehen/],

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { worksOf } from '../../tools/content/volumes/boehtlingkRothCitations.js';
 import { unpackSense } from '../../tools/content/volumes/entryWriter.js';
 import { decodeGreek, decodeName } from '../../tools/content/volumes/letterCodes.js';
 import { keysOfNested } from '../../tools/content/volumes/nestedWords.js';
@@ -33,6 +34,11 @@ test('Apte: a label outweighs the ending', () => {
   assert.deepEqual(apte('matiH', '{#matiH#}¦ {%<ab>f.</ab>%} Mind.').classes, ['f']);
   const adverb = apte('tataH', '{#tataH#}¦ {%<ab>ind.</ab>%} Thence.');
   assert.deepEqual([adverb.keys[0], adverb.classes], ['tatas', ['indecl']]);
+});
+
+test('Apte: a part number stays on the line of its conjugation', () => {
+  const record = apte('Sru', '{#Sru#}¦ {vI.v} {c1c} <ab>P.</ab> To go. {vII.v} {c5c} To hear.');
+  assert.deepEqual(linesOf(record), ['śru', 'I. cl. 1 P. To go.', 'II. cl. 5 To hear.']);
 });
 
 test('Macdonell: lines are unwrapped, and English words keep their sh', () => {
@@ -78,6 +84,15 @@ test('Böhtlingk-Roth: the bracket after a root tells kṝ from kṛ', () => {
   const forms = `<w>kira/ti</w> ${cited('DHA10TUP. 28')}`;
   assert.equal(boehtlingkRoth('kar', `(<w>kF</w>), ${forms}`).keys[0], 'kF');
   assert.equal(boehtlingkRoth('kar', forms).keys[0], 'kf');
+});
+
+test('Böhtlingk-Roth: the description of a work is plain text', () => {
+  const description =
+    "M. = MANU'S {%Gesetz-&#13;&#10;buch%},&#13;&#10;SAM\u0303HITĀ [Cologne addition]";
+  assert.deepEqual(
+    [...worksOf([['', 'M.', '', description]])],
+    [['M.', "Manu's Gesetzbuch, Saṃhitā"]],
+  );
 });
 
 test('Friš: only the Russian is shown, with a gloss for each part of speech', () => {

@@ -4,23 +4,28 @@ import { expansionsOf, readCologneTable, writeAbbreviations } from '../articles/
 import { expectCount } from '../reading.js';
 import { amend, isAddendaPage } from '../volumes/addenda.js';
 import { createBoehtlingkRothParser } from '../volumes/boehtlingkRoth.js';
-import { createCitationReader, worksOf } from '../volumes/boehtlingkRothCitations.js';
+import { createCitationReader, plainText, worksOf } from '../volumes/boehtlingkRothCitations.js';
+import { MISPRINTS_FILE, readMisprints } from '../volumes/misprints.js';
 import { readTeiEntries } from '../volumes/tei.js';
 
 export const sources = ['boehtlingk-roth', 'abbreviations'];
+export const files = [MISPRINTS_FILE];
 
 export function run({ source, tables }) {
   const abbreviation = expansionsOf(readCologneTable(source, 'pwg', 'pwgab/pwgab_input.txt'));
+  for (const [name, markup] of abbreviation) abbreviation.set(name, plainText(markup));
   const bibliography = readCologneTable(source, 'pwg', 'pwgauth/pwgbib_input.txt');
   writeAbbreviations(tables, 'pwg', { abbreviation, citation: worksOf(bibliography) });
 
   const parse = createBoehtlingkRothParser(abbreviation.keys(), createCitationReader(bibliography));
+  const meantFor = readMisprints('pwg');
   const records = [];
   const recordsByKey = new Map();
   let sourceRecords = 0;
 
-  function addEntry(entry) {
-    sourceRecords++;
+  function addEntry(typed) {
+    const meant = meantFor(typed.key, ++sourceRecords);
+    const entry = meant ? { ...typed, key: meant, heading: meant } : typed;
     const record = parse(entry);
     const earlier = recordsByKey.get(entry.key) ?? [];
     const amended =

@@ -63,7 +63,7 @@ export async function run({ resultOf, writePack }) {
     figures[volume.id] = figuresOf(volume, articles);
     await writePack(volume.id, (pack) => fillPack(pack, articles));
   }
-  const extraHeadwords = [...aligner.extraHeadwords.values()].map((headword) => ({
+  const extraHeadwords = aligner.extraHeadwords().map((headword) => ({
     ...headword,
     dictionaries: masks.get(headword.id),
   }));

@@ -9,15 +9,27 @@ const POINTER_LENGTH = 200;
 
 const RARE = 2;
 
+// Verbs that a volume may leave unlabelled, or label by their participle: vaśīkṛ, śatrūy.
+const DERIVED_VERB = /..(?:[IU]|at)kf$|..[IU]BU$|y$/;
+
 const isDeclined = ({ pos }) => pos !== 'verb' && pos !== 'indecl';
 
 const spellingsOf = (key) => unique([key, ...weakStems(key), ...rootKeys(key)]);
 
 /** Böhtlingk-Roth and Friš file tad under ta, and the other pronouns in -d likewise. */
-const synonymsOf = ({ synonyms = [], key, classes }) =>
-  classes.includes('pronoun') && key.endsWith('a')
-    ? [...synonyms, { keys: [`${key}d`], classes: ['pronoun'] }]
-    : synonyms;
+function synonymsOf({ synonyms = [], key, classes }) {
+  if (classes.includes('pronoun') && key.endsWith('a')) {
+    return [...synonyms, { keys: [`${key}d`], classes: ['pronoun'] }];
+  }
+  const isUnlabelledVerb = classes[0] !== 'verb' && DERIVED_VERB.test(key);
+  return isUnlabelledVerb ? [...synonyms, { keys: rootKeys(key), classes: ['verb'] }] : synonyms;
+}
+
+/** The id stays that of the volume's own label, since favourites hold it. */
+const withDerivedVerbs = (headword) =>
+  DERIVED_VERB.test(headword.key)
+    ? { ...headword, pos: 'verb', genders: [], gender: 'none' }
+    : headword;
 
 function newHeadword({ keys: [key], classes, gloss }) {
   const [main = null] = classes;
@@ -28,9 +40,10 @@ function newHeadword({ keys: [key], classes, gloss }) {
   return { id: headwordId(word), ...word, gender: shownGender(word), isRoot, ...unseen, gloss };
 }
 
-/** A record that only says "see X" has no word class, and a link. */
-function pointedAt({ classes, senses }) {
-  if (classes.length > 0 || senses.join().length > POINTER_LENGTH) return [];
+/** A record that only says "see X" has a link, and no word class or else an untranslated root. */
+function pointedAt({ classes, senses, isDefined }) {
+  const isPointer = classes.length > 0 ? classes[0] === 'verb' && isDefined === false : !isDefined;
+  if (!isPointer || senses.join().length > POINTER_LENGTH) return [];
   const links = senses.flatMap(unpackSense).filter(({ type }) => type === 'link');
   return links.flatMap(({ target }) => spellingsOf(target.replace('√', '')));
 }
@@ -50,9 +63,12 @@ export function createAligner(index) {
   /** Sets `record.headwords`, a Map of headword → class, and `record.joinsBase`. */
   function placeRecord(record) {
     let found = index.match(record);
+    if (found.size === 0 && DERIVED_VERB.test(record.keys[0])) {
+      found = index.match({ keys: record.keys, classes: ['verb'] });
+    }
     record.joinsBase = [...found.keys()].some(({ id }) => !extraHeadwords.has(id));
-    if (found.size === 0 && !record.isDefined) {
-      found = index.match({ keys: pointedAt(record), classes: [] });
+    if (found.size === 0) {
+      found = index.match({ keys: pointedAt(record), classes: record.classes });
       record.isPointer = found.size > 0;
     }
     if (found.size === 0) found = addExtra(record);
@@ -107,5 +123,10 @@ export function createAligner(index) {
     };
   }
 
-  return { placeRecords, placeNested, linkResolver, extraHeadwords };
+  return {
+    placeRecords,
+    placeNested,
+    linkResolver,
+    extraHeadwords: () => [...extraHeadwords.values()].map(withDerivedVerbs),
+  };
 }

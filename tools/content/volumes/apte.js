@@ -39,6 +39,7 @@ const withoutLayout = (body) =>
     .replace(' fi3 ', ' {@--3@} ')
     .replace(/(?<!@)--Comp\./g, '{@--Comp.@}')
     .replace(/\s+/g, ' ')
+    .replace(/(\{@-*(\d+)@\}) \{\2\}/g, '$1')
     .replace(/#\}(,?) \{#(?!--|°)/g, '$1 ')
     .replace(/(?<=,)#\} \{#|#\}(?=, \{#--)(, )\{#/g, '$1 ')
     .replace(/%\} \{%(?!--)/g, ' ');
@@ -202,7 +203,8 @@ function addToken(state, token) {
     startSection(state, 'senses');
     entry.startSense(token.part);
   } else if (token.conjugation) {
-    if (state.depth === 0 && /\.\s*$/.test(entry.word().meaning)) entry.endSense();
+    const followsMeaning = entry.current().length > 1 && /\.\s*$/.test(entry.word().meaning);
+    if (state.depth === 0 && followsMeaning) entry.endSense();
     state.impliedGenders = [];
     entry.addClass('verb');
     entry.add('grammar', `cl. ${token.conjugation}`, 'cl.');

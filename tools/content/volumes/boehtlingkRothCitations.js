@@ -1,4 +1,5 @@
 // Böhtlingk-Roth's runs of citations, such as "MBH. 3, 55. BHA10G. P. 1, 3", cut into one per work.
+import { DomUtils, parseDocument } from 'htmlparser2';
 import { createNameSplitter } from '../articles/abbreviations.js';
 import { decodeCodes, decodeName, decodeProse } from './letterCodes.js';
 
@@ -12,15 +13,26 @@ const LEADS_ON = / (?:im|in|zu|zum|bei|nach|und) $/;
 
 const titleCase = (word) => SIGLA.get(word) ?? word[0] + word.slice(1).toLowerCase();
 const inTitleCase = (text) =>
-  text.replace(/\p{Lu}{2,}/gu, (word) => (ROMAN_NUMBER.test(word) ? word : titleCase(word)));
+  text
+    .replace(/'S\b/g, "'s")
+    .replace(/\p{Lu}{2,}/gu, (word) => (ROMAN_NUMBER.test(word) ? word : titleCase(word)));
+
+/** An explanation without its tags, entities and the line breaks of the printed page. */
+export const plainText = (markup) =>
+  DomUtils.textContent(parseDocument(markup))
+    .replace(/[[{]Cologne addition\]|\[Pag[^\]]*\]|= \{[\d.]+\} \?/gi, '')
+    .replace(/\{[%#]|[%#]\}|(?<=\p{Ll})-(?:\r?\n| (?!und |oder ))(?=\p{Ll})/gu, '')
+    .replaceAll('M\u0303', 'Ṃ')
+    .replaceAll('--', '–')
+    .replace(/\s+/g, ' ')
+    .trim();
 
 /** Name as shown → description, from the rows of the bibliography. */
 export function worksOf(rows) {
   const works = new Map();
   for (const [, name, , description = ''] of rows) {
-    const text = description.replace(/\[Cologne addition\]/i, '').replace(/^.{0,60}? = /, '');
     const shown = inTitleCase(name.trim());
-    const expansion = inTitleCase(text.replace(/<[^>]*>|\{%|%\}/g, '').trim());
+    const expansion = inTitleCase(plainText(description).replace(/^.{0,60}? = /, ''));
     if (!works.has(shown) && /\p{L}/u.test(expansion)) works.set(shown, expansion);
   }
   return works;

@@ -25,6 +25,8 @@ export function shortGloss(meaning) {
   const text = meaning
     .replace(/\([^()]*\)|\[[^[\]]*\]/g, '')
     .replace(/[()[\]]/g, '')
+    .replace(/(?<=\p{L})--(?=\p{L})/gu, '-')
+    .replace(/\.? ?--/g, '; ')
     .replace(/\s+/g, ' ')
     .replace(/(?: ?([,;:]))+/g, '$1')
     .replace(/^[\s,;:.–-]+|[\s,;:.–-]+$/g, '');

@@ -1,4 +1,5 @@
 // Reads Friš's glossary: a line of Sanskrit and grammar, then the meaning in three languages.
+import { keyToIast } from '../../../sanskrit/transliterate.js';
 import { createNameSplitter } from '../articles/abbreviations.js';
 import { createEntryWriter, shortGloss } from './entryWriter.js';
 import { isKey, keyOfRomanised, unique, rootKeys, weakStems } from './spelling.js';
@@ -37,15 +38,19 @@ const inLatin = (heading) =>
 const SUB_ENTRY = /^(?:-\p{L}+ \w\. abstr|pass|caus|desid)\.|^\p{L}+ṃ \p{L}+(?![\p{L}.])/u;
 const ADJECTIVE = /^(?:не |[а-яё]+о )?[а-яё]+(?:[иыо]й|йся)(?![а-яё])|^(?:тот|котор)/;
 
-function readRecord({ key, body }) {
+// "kāṃk-, kāṃc- v. kāṅk-, kāñc-" tells where to look in the printed book, and names no word.
+const SPELLING_GUIDE = /^\S+-[, ].*\bv\. \S+-/;
+
+/** `meant` is the right key, where the edition has mistyped it. */
+function readRecord({ key, meant, body }) {
   const line = tidied(inLatin(body.split(/<div|\n/)[0])).trim();
   const [, plus, homonym, heading] = /^(\+ ?)?(?:([IV]+) +)? ?(.*)/s.exec(line);
   const [russian, english] = ['russian', 'english'].map((language) =>
     tidied(textIn(body, language)),
   );
   return {
-    key,
-    heading,
+    key: meant ?? key,
+    heading: meant ? heading.replace(/[\p{L}\p{M}]+/u, keyToIast(meant)) : heading,
     russian,
     english,
     isNested: Boolean(plus) || SUB_ENTRY.test(heading),
@@ -57,6 +62,7 @@ function readRecord({ key, body }) {
 export function frisArticles(records) {
   const articles = [];
   for (const record of records.map(readRecord)) {
+    if (!record.russian && SPELLING_GUIDE.test(record.heading)) continue;
     if (record.isNested && articles.length > 0) articles.at(-1).push(record);
     else articles.push([record]);
   }

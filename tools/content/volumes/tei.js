@@ -23,6 +23,7 @@ function cleaned(run) {
   const text = run.text
     .replace(PRINT_MARKS, '')
     .replace(METRE, '[Schema]')
+    .replace(/'S\b/g, "'s")
     .replaceAll('{?}', '[?]')
     .replace(/[{}]/g, '')
     .replaceAll('~', '–');
