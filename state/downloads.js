@@ -7,12 +7,12 @@ import { packsUrl } from '../api/packsUrl.js';
 import { DICTIONARIES } from '../services/dictionaries.js';
 import { openDownloads } from '../services/downloads/index.js';
 import { installedDictionaryIds } from '../services/downloads/volumes.js';
-import { openExpoDatabase, REPLACEABLE_FOLDER } from '../storage/expoDatabase.js';
+import { replaceableFile } from '../storage/expoDatabase.js';
 import { packFiles } from '../storage/packFiles';
 import { saved } from './toast.js';
 import { useLoaded } from './useLoaded.js';
 
-export { contentBytes } from '../storage/bundledContent.js';
+export { contentBytes, isStarterContent } from '../storage/bundledContent.js';
 
 /** Each pack's state, by its id. */
 const usePacks = create(() => ({}));
@@ -24,7 +24,7 @@ export async function startDownloads({ content }) {
   const baseUrl = packsUrl();
   downloads ??= await openDownloads({
     content,
-    database: await openExpoDatabase('downloads.db', REPLACEABLE_FOLDER),
+    databaseFile: replaceableFile('downloads.db'),
     files: packFiles,
     source: baseUrl && createPackSource({ baseUrl, files: packFiles }),
     isOnline,
@@ -37,7 +37,9 @@ export async function startDownloads({ content }) {
 export const usePack = (id) => usePacks((packs) => packs[id]);
 
 export const useHasOutdatedVolumes = () =>
-  usePacks((packs) => DICTIONARIES.some(({ id }) => packs[id]?.problem === 'outdated'));
+  usePacks((packs) =>
+    DICTIONARIES.some(({ id }) => ['outdated', 'lost'].includes(packs[id]?.problem)),
+  );
 
 /** The installed dictionaries; the array changes only when they do. */
 export const useInstalledIds = () =>

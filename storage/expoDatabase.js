@@ -1,4 +1,4 @@
-import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
+import { defaultDatabaseDirectory, deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { createDatabase } from './database.js';
 
 /** For databases that can be made again. See tools/withoutContentBackup.cjs. */
@@ -35,3 +35,9 @@ export async function openExpoDatabase(name, folder) {
     close: () => sqlite.closeAsync(),
   });
 }
+
+/** A database that may be deleted and made again, as the user's records never are. */
+export const replaceableFile = (name) => ({
+  open: () => openExpoDatabase(name, REPLACEABLE_FOLDER),
+  remove: () => deleteDatabaseAsync(name, REPLACEABLE_FOLDER),
+});

@@ -27,6 +27,7 @@ export default {
       notSaved: 'The file could not be installed. Check the free space.',
       noAddress: 'This build of the app has no download address.',
       outdated: 'The app was updated, and this needs downloading again.',
+      lost: 'The saved downloads were damaged and have been cleared. Download this if you need it.',
     },
     deleteTitle: 'Delete this download?',
     deleteMessage: (size) =>
@@ -69,6 +70,7 @@ export default {
       notSaved: 'Не удалось установить файл. Проверьте свободное место.',
       noAddress: 'В этой сборке приложения не задан адрес для скачивания.',
       outdated: 'Приложение обновилось, и это нужно скачать заново.',
+      lost: 'Скачанные файлы были повреждены и удалены. Если это нужно, скачайте заново.',
     },
     deleteTitle: 'Удалить скачанное?',
     deleteMessage: (size) =>

@@ -2,26 +2,32 @@
 import { fromByteArray } from 'base64-js';
 import { createQueue } from '../../storage/queue.js';
 import { readCatalogue, spaceNeededFor } from './catalogue.js';
-import { openPackStore } from './store.js';
+import { createPackStore } from './store.js';
 import { createTransfer } from './transfer.js';
 import { createVolumes } from './volumes.js';
 
 // Tidying that fails is done again at the next launch.
 const leaveForNextLaunch = () => {};
 
+const LOST = { status: 'notInstalled', problem: 'lost' };
+
 /** What a saved state means for the packs of this content, which an update may have changed. */
 function restoredState(saved, pack) {
-  if (saved && saved.sha256 === pack.sha256) return saved;
-  const wasWanted = ['installed', 'downloading'].includes(saved?.status);
-  return { status: 'notInstalled', problem: wasWanted ? 'outdated' : (saved?.problem ?? null) };
+  if (saved.sha256 === pack.sha256) return saved;
+  const wasWanted = ['installed', 'downloading'].includes(saved.status);
+  return { status: 'notInstalled', problem: wasWanted ? 'outdated' : saved.problem };
 }
 
 /**
  * `onChange(id, state)` hears each pack's first state and every change to it. A state is
  * { sizeBytes, status, problem, step, progress }. Unfinished downloads go on by themselves.
  */
-export async function openDownloads({ content, database, files, isOnline, onChange, ...link }) {
-  const store = await openPackStore({ database, files });
+export async function openDownloads({ content, databaseFile, files, isOnline, onChange, ...link }) {
+  // Before launch is over, there is no telling which packs a damaged database held.
+  let whenUnsaved = { status: 'notInstalled' };
+  let onLoss = () => (whenUnsaved = LOST);
+  const store = createPackStore({ databaseFile, files, onLoss: () => onLoss() });
+  await store.open();
   const transfer = createTransfer({ files, isOnline, ...link });
   const [catalogue, savedStates] = await Promise.all([readCatalogue(content), store.savedStates()]);
   // The screen follows a tap at once; a pack's work on files and rows follows in order.
@@ -84,13 +90,25 @@ export async function openDownloads({ content, database, files, isOnline, onChan
     await store.removeRows(saved.id);
   }
 
-  const savedOf = (pack) => savedStates.find(({ id }) => id === pack.id);
-  for (const pack of packs.values()) show(pack, restoredState(savedOf(pack), pack));
+  /** A pack that was importing as the database was replaced may be whole in the new one. */
+  async function showIfLost(pack) {
+    if (!has(pack.id, 'installed')) return;
+    if (!(await store.savedStates()).some(({ id }) => id === pack.id)) show(pack, LOST);
+  }
+
+  for (const pack of packs.values()) {
+    const saved = savedStates.find(({ id }) => id === pack.id);
+    show(pack, saved ? restoredState(saved, pack) : whenUnsaved);
+  }
+  onLoss = () => packs.forEach((pack) => pack.inTurn(() => showIfLost(pack)));
   const unfinished = [...packs.values()].filter(({ id }) => has(id, 'downloading'));
-  const tidied = Promise.allSettled([
-    removeStrayFiles(unfinished),
-    ...savedStates.filter(({ id }) => !has(id, 'installed')).map(tidy),
-  ]);
+  // The starter content has no packs. It stands in for the full content, whose downloads stay.
+  const tidied =
+    packs.size > 0 &&
+    Promise.allSettled([
+      removeStrayFiles(unfinished),
+      ...savedStates.filter(({ id }) => !has(id, 'installed')).map(tidy),
+    ]);
   for (const pack of packs.values()) pack.inTurn(() => tidied);
   unfinished.forEach(start);
 

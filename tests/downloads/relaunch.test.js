@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { rmSync } from 'node:fs';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { launch } from './support/app.js';
 import { APTE, FRIS, headwordId, REVISED_APTE } from './support/packs.js';
 
@@ -87,4 +88,19 @@ test('a volume that one version dropped is not taken for installed by the next',
   await second.idle();
   const third = await launch({ folder: second.filesAtQuit() });
   await third.assertEndsAs(FRIS, 'notInstalled', 'outdated');
+});
+
+test('a launch on the starter content loses neither volumes nor saved bytes', async () => {
+  const full = await launch();
+  await full.install(FRIS);
+  let folder;
+  full.afterWrite = (sql) => (folder ??= /ATTACH/.test(sql) ? full.filesAtQuit() : undefined);
+  await full.install(APTE);
+
+  const starter = await launch({ folder, packs: [] });
+  assert.deepEqual(starter.volumes.installedIds(), ['mw']);
+  await sleep(100);
+  const again = await launch({ folder: starter.filesAtQuit(), online: false });
+  await again.assertEndsAs(FRIS, 'installed');
+  await again.assertEndsAs(APTE, 'installed');
 });

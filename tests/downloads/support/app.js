@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { cpSync, mkdirSync, readdirSync } from 'node:fs';
+import { cpSync, mkdirSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { openDownloads } from '../../../services/downloads/index.js';
@@ -59,10 +59,13 @@ export async function launch({
 } = {}) {
   folder ??= await newDevice();
   const app = { folder, online, states: {}, changes: [], ...platform(folder) };
-  app.database = watchedDatabase(app, path.join(folder, 'downloads.db'));
+  const file = path.join(folder, 'downloads.db');
   const downloads = await openDownloads({
     content: await contentWith(packs),
-    database: app.database,
+    databaseFile: {
+      open: async () => (app.database = watchedDatabase(app, file)),
+      remove: async () => rmSync(file),
+    },
     files: app.files,
     source: app.source,
     isOnline: async () => app.online,
