@@ -4,6 +4,7 @@ import Message from '../components/common/Message.js';
 import { pageProps } from '../components/common/Page.js';
 import Pending from '../components/common/Pending.js';
 import FavouriteRow from '../components/more/FavouriteRow.js';
+import { isStarterContent } from '../state/downloads.js';
 import { useFavouritesRevision } from '../state/favourites.js';
 import { services } from '../state/services.js';
 import { useLoaded } from '../state/useLoaded.js';
@@ -12,10 +13,19 @@ import { strings } from '../strings/index.js';
 const FIRST_READ = 50;
 const words = strings.more.favourites;
 
+/** An update may have merged a headword into another of the same spelling. */
+const successorOf = async (key) =>
+  isStarterContent ? undefined : (await services.headwords.byKey(key))[0];
+
 async function loadFavourites(limit) {
   const favourites = await services.favourites.list(limit);
   const headwords = await services.headwords.byIds(favourites.map(({ headwordId }) => headwordId));
-  return favourites.map((one) => ({ ...one, headword: headwords.get(one.headwordId) }));
+  return Promise.all(
+    favourites.map(async (one) => ({
+      ...one,
+      headword: headwords.get(one.headwordId) ?? (await successorOf(one.key)),
+    })),
+  );
 }
 
 export default function FavouritesScreen() {

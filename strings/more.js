@@ -6,10 +6,11 @@ const LICENCE_ADDRESS = 'creativecommons.org/licenses/by-nc-sa/3.0';
 export default {
   en: {
     installedCount: (count, total) => `${count} of ${total}`,
-    outdatedVolumes: 'Some need downloading again after the update',
+    outdatedVolumes: 'Some need downloading again',
     favourites: {
       none: 'No favourites yet',
       noneHint: 'Tap the star in an entry to keep it here.',
+      dropped: 'No longer a headword. Search for it to find its present spelling.',
       remove: (word) => `Remove ${word} from favourites`,
     },
     settings: {
@@ -55,10 +56,11 @@ export default {
   },
   ru: {
     installedCount: (count, total) => `${count} из ${total}`,
-    outdatedVolumes: 'После обновления некоторые нужно скачать заново',
+    outdatedVolumes: 'Некоторые нужно скачать заново',
     favourites: {
       none: 'В избранном пока пусто',
       noneHint: 'Нажмите на звёздочку в статье, и слово появится здесь.',
+      dropped: 'Такого заголовка больше нет. Найдите слово через поиск.',
       remove: (word) => `Убрать ${word} из избранного`,
     },
     settings: {

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { colors, radius, space } from '../../theme.js';
@@ -21,13 +22,23 @@ function dropClickAfterDrag() {
   }
 }
 
-/** A row that a swipe to the left removes. The row must also offer a button that does the same. */
+/**
+ * A row that a swipe to the left removes. `onDelete` resolves to whether it succeeded. The row must
+ * also offer a button that does the same.
+ */
 export default function SwipeToDelete({ onDelete, children }) {
+  const swipeable = useRef(null);
+
+  async function deleteOrClose() {
+    if (!(await onDelete())) swipeable.current?.close();
+  }
+
   return (
     <ReanimatedSwipeable
+      ref={swipeable}
       renderRightActions={renderBin}
       rightThreshold={REVEALED_WIDTH * 0.75}
-      onSwipeableOpen={onDelete}
+      onSwipeableOpen={deleteOrClose}
       onSwipeableOpenStartDrag={Platform.OS === 'web' ? dropClickAfterDrag : undefined}
       containerStyle={styles.row}
     >

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useInstalledIds } from '../../state/downloads.js';
+import { isStarterContent, useInstalledIds } from '../../state/downloads.js';
 import { removeFavourite } from '../../state/favourites.js';
 import { useSpelling } from '../../state/settings.js';
 import { useOpenEntry } from '../../state/useOpenEntry.js';
@@ -14,6 +14,10 @@ import SwipeToDelete from '../common/SwipeToDelete.js';
 import Touchable from '../common/Touchable.js';
 import Lemma from '../words/Lemma.js';
 import HeadwordRow from '../words/HeadwordRow.js';
+
+const WHY_MISSING = isStarterContent
+  ? strings.downloads.notInStarter
+  : strings.more.favourites.dropped;
 
 /** `headword` is missing if an update has dropped the word; the saved key still names it. */
 function FavouriteRow({ favourite: { headwordId, key, headword } }) {
@@ -29,14 +33,14 @@ function FavouriteRow({ favourite: { headwordId, key, headword } }) {
       <View style={styles.row} testID="favourite">
         <View style={shared.fill}>
           {isAvailable ? (
-            <HeadwordRow headword={headword} onPress={() => openEntry(headwordId)} />
+            <HeadwordRow headword={headword} onPress={() => openEntry(headword.id)} />
           ) : (
-            <Card onPress={() => navigation.navigate('Volumes')}>
+            <Card onPress={headword && (() => navigation.navigate('Volumes'))}>
               <AppText size="title" tall>
                 <Lemma word={headword ?? { key }} />
               </AppText>
               <AppText size="small" color={colors.danger}>
-                {strings.entry.unavailable}
+                {headword ? strings.entry.unavailable : WHY_MISSING}
               </AppText>
             </Card>
           )}

@@ -1,0 +1,17 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { isStarterContent } from '../../state/downloads.js';
+import { services } from '../../state/services.js';
+import { openTab, pressLabel, pressText, shows } from './user.js';
+
+test('a favourite whose headword an update dropped says so, or opens its successor', async () => {
+  await openTab('More');
+  await services.favourites.add({ id: 1, key: 'piRda' });
+  await services.favourites.add({ id: 2, key: 'Darma' });
+  await pressText('Favourites');
+  await shows(isStarterContent ? /Not part of the starter content/ : /No longer a headword/);
+  await pressLabel('Remove piṇda from favourites');
+  expect(await services.favourites.list()).toHaveLength(1);
+  if (isStarterContent) return;
+  await fireEvent.press(await screen.findByTestId('headword-row'));
+  await shows('Monier-Williams');
+});
