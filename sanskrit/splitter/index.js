@@ -3,23 +3,30 @@
 import { follow, ROOT, step, summaryAt } from './automaton.js';
 import { bestPaths, FEWEST_PARTS, LIKELIEST } from './bestPaths.js';
 import { buildLattice } from './lattice.js';
+import { isBelow } from './weights.js';
 
 const SHORTEST_PATHS = 8;
 const LIKELIEST_PATHS = 3;
 
 // Real words are long for their rarity; a string of tiny rare ones is a chance match. These bound how
 // unlikely a split may be, in nats. Plain Latin matches more by chance, and is oftener not Sanskrit.
-const FREE_SURPRISE = { exact: 14, plain: 10 };
+const FREE_SURPRISE = { exact: 14, plain: 6 };
 const SURPRISE_PER_SOUND = 2.6;
 const SURPRISE_OF_WEAK_PART = 3;
+// Given other diacritics, most short words of any language are some form of some rare word.
+const LEAST_FOR_A_GUESS = { logCount: 4, perSound: 1.8 };
 
 const sum = (edges, field) => edges.reduce((total, edge) => total + edge[field], 0);
 
 function isChanceMatch({ edges, parts, score }, { sounds, isPlain }) {
+  if (edges.length === 1) {
+    const [{ form, logCount, cost, isGuess }] = edges;
+    return isGuess && isBelow(LEAST_FOR_A_GUESS, form, logCount - cost);
+  }
   const surprise = SURPRISE_OF_WEAK_PART * (parts - edges.length) - score;
   const most =
     FREE_SURPRISE[isPlain ? 'plain' : 'exact'] + SURPRISE_PER_SOUND * (sounds.length - 1);
-  return edges.length > 1 && surprise > most;
+  return surprise > most;
 }
 
 /**

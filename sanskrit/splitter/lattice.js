@@ -31,12 +31,12 @@ function matchesFrom(sounds, place, node, cost, isWanted, found) {
 }
 
 /** How well a junction ends a token, given what follows it; Infinity if it does not fit at all. */
-function endingCost(junction, { nextSounds, mayPause }) {
+function endingCost(junction, { nextSounds, mayPause, isPlain }) {
   if (junction.initial) {
     if (!nextSounds.includes(junction.onset[0])) return Infinity;
     return junction.rule.unspaced ? RARE_RULE_COST : ruleCost(junction);
   }
-  if (mayPause) return 0;
+  if (mayPause) return isPlain ? ruleCost(junction) : 0;
   return junction.rule.rare ? Infinity : NO_SANDHI_COST;
 }
 
@@ -54,13 +54,16 @@ function* openings({ sounds, previousKey }) {
 }
 
 /**
- * Builds the lattice of a token: { sounds, previousKey, nextSounds, mayPause, isLax, isDevanagari }.
- * Yields now and then, so that a caller can let other work run, and returns the states in order.
+ * Builds the lattice of a token: { sounds, previousKey, nextSounds, mayPause, isPlain, isLax,
+ * isDevanagari }. Yields now and then, so that a caller can let other work run, and returns the
+ * states in order.
  */
 export function* buildLattice(automaton, token) {
   const { sounds } = token;
   const length = sounds.length - 1;
   const style = { isDevanagari: token.isDevanagari, isSpaced: length <= LONGEST_SPACED_TOKEN };
+  // Alone, a word without diacritics may need none. Among others, they were surely left out.
+  const hasNeighbours = token.previousKey !== '' || token.nextSounds.length > 0;
   const { inner, final, lax } = junctionIndex();
   const statesAt = sounds.map(() => []);
   const innerMatches = [];
@@ -92,6 +95,8 @@ export function* buildLattice(automaton, token) {
         wordCost: seamCost(junction.seam, style),
         memberCost: junction.rule.words && form !== 'an' ? Infinity : 0,
         isLoose: junction.isLax === true,
+        isGuess: token.isPlain,
+        logCount: 0,
         parts: 0,
         score: 0,
       };
@@ -109,17 +114,22 @@ export function* buildLattice(automaton, token) {
     }
     const isLoose = fit === Infinity;
     if (isLoose && !applies) return;
+    const isWholeToken = state.openingCost !== null;
+    // A word that stands alone may be a stem, as a dictionary cites it: shiva, pitta.
+    const mayBeStem = token.isPlain && isWholeToken && !hasNeighbours;
     const edge = {
       form,
       to: null,
       cost: cost + match.cost + (isLoose ? MISPLACED_COST : fit),
       wordCost: 0,
-      memberCost: MISPLACED_COST,
+      memberCost: mayBeStem ? 0 : MISPLACED_COST,
       isLoose,
+      isGuess: token.isPlain && (hasNeighbours || cost + match.cost + fit > 0),
+      logCount: 0,
       parts: 0,
       score: 0,
     };
-    state.edges.push(weigh(edge, summary, state.openingCost !== null));
+    state.edges.push(weigh(edge, summary, isWholeToken));
   }
 
   function finishWords(state, node, letters, cost, matches, addEdges) {

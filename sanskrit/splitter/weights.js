@@ -2,7 +2,8 @@
 // log frequencies, less a cost for each unusual junction.
 //
 // A part counts for more than one if it is a compound that is indexed as its members, a rare short
-// word or Vedic form inside a split, or a word standing where it normally cannot.
+// word or Vedic form inside a split, a rare word whose diacritics had to be guessed, or a word
+// standing where it normally cannot.
 import { isVedic, logCountAsMember, logCountAsWord, partsIn } from './automaton.js';
 
 /** The log of the number of words that the counts come from. */
@@ -16,9 +17,12 @@ const WHOLE_COMPOUND_COST = 4;
 // Romanised text mostly has a space after a word that ends in a consonant; Devanagari cannot.
 const UNSPACED_COST = 1.5;
 
-// A form is rare for its length if its log count is under this line.
-const RARE_LOG_COUNT = 8;
-const RARE_PER_SOUND = 1.2;
+// A form is rare for its length if its log count is under such a line.
+const RARE_IN_SPLIT = { logCount: 8, perSound: 1.2 };
+const RARE_AS_GUESS = { logCount: 5.5, perSound: 0.5 };
+
+export const isBelow = (line, form, logCount) =>
+  logCount < line.logCount - line.perSound * form.length;
 
 // Past this length a token is taken to be running text without its spaces.
 export const LONGEST_SPACED_TOKEN = 60;
@@ -40,16 +44,17 @@ export function seamCost(seam, { isSpaced, isDevanagari }) {
 }
 
 /**
- * Completes an edge of the lattice with `parts` and `score`, taking its form as a word or as a
+ * Completes an edge of the lattice with `logCount`, `parts` and `score`, taking its form as a word or as a
  * member, whichever ranks first. `wordCost` and `memberCost` say how well each can stand there.
  */
 export function weigh(edge, summary, isWholeToken) {
   const asWord = logCountAsWord(summary) - edge.wordCost;
   const asMember = logCountAsMember(summary) - edge.memberCost;
   const isWord = asWord >= asMember;
-  const logCount = isWord ? logCountAsWord(summary) : logCountAsMember(summary);
-  const isRare = logCount < RARE_LOG_COUNT - RARE_PER_SOUND * edge.form.length;
-  const isWeak = !isWholeToken && (isRare || isVedic(summary));
+  edge.logCount = isWord ? logCountAsWord(summary) : logCountAsMember(summary);
+  const isRare = isBelow(isWholeToken ? RARE_AS_GUESS : RARE_IN_SPLIT, edge.form, edge.logCount);
+  const isDirectHit = isWholeToken && !edge.isGuess;
+  const isWeak = !isDirectHit && (isRare || isVedic(summary));
   const isMisplaced = (isWord ? edge.wordCost : edge.memberCost) >= MISPLACED_COST;
   edge.parts = Math.max(partsIn(summary), isWeak ? 2 : 1) + (isMisplaced || edge.isLoose ? 1 : 0);
   if (partsIn(summary) > 1) edge.cost += WHOLE_COMPOUND_COST;

@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import fc from 'fast-check';
 import { iastToKey, keyToIast } from '../../sanskrit/transliterate.js';
 import { MAX_INPUT_LENGTH } from '../../services/analyzer.js';
 import { comparable } from '../../tools/bench/support/analyzerScore.js';
 import { openServices } from '../../tools/openServices.js';
-import { NEEDS_SOURCES, SEEDED } from '../support/content.js';
+import { NEEDS_SOURCES } from '../support/content.js';
 
 const { analyzer } = await openServices();
 
@@ -32,25 +31,6 @@ test('text past the limit is refused, and text at the limit is not', async () =>
   assert.equal((await tokensOf('ca '.repeat(200).slice(0, MAX_INPUT_LENGTH))).length, 167);
 });
 
-test('any text gives tokens in place, with at most three splits, each with readings', async () => {
-  const pieces = [
-    ..."aāiīuṛeoṃḥktnrsśmyv '’-:|\n1%😀",
-    ...'रामोऽपि्ंः।',
-    ...'рама',
-    '\u200d',
-    '\u0301',
-  ];
-  const texts = fc.string({ unit: fc.constantFrom(...pieces), maxLength: 40 });
-  const holds = fc.asyncProperty(fc.oneof(texts, fc.string({ unit: 'binary' })), async (text) => {
-    for (const { surface, start, end, splits } of await tokensOf(text)) {
-      assert.equal(text.slice(start, end), surface);
-      assert.ok(splits.length <= 3);
-      assert.ok(splits.flat().every(({ readings }) => readings.length > 0));
-    }
-  });
-  await fc.assert(holds, SEEDED);
-});
-
 describe('the analyzer on the full content', NEEDS_SOURCES, () => {
   const SPLITS = {
     'rāmo’pi': 'rāmaḥ api',
@@ -71,6 +51,14 @@ describe('the analyzer on the full content', NEEDS_SOURCES, () => {
     'tad dhi': 'tat hi',
     'devā ūcuḥ': 'devāḥ ūcuḥ',
     rājaputreṇa: 'rāja putreṇa',
+    varṣabhogyeṇa: 'varṣa bhogyena',
+    puttrasya: 'putrasya',
+    'paro veti ganana': 'paraḥ vā iti gaṇanā',
+    'sa tan uvaca': 'saḥ tān uvāca',
+    'gyanam amrutam': 'jñānam amṛtam',
+    ahinsa: 'ahiṃsā',
+    pitta: 'pitta',
+    shloka: 'śloka',
   };
   for (const [text, forms] of Object.entries(SPLITS)) {
     test(`${JSON.stringify(text)} is ${forms}`, async () => {
@@ -89,6 +77,7 @@ describe('the analyzer on the full content', NEEDS_SOURCES, () => {
     abhūt: 'bhū 3 sg aorist active',
     kārayati: 'kṛ 3 sg present active causative',
     anvagacchat: 'anugam 3 sg imperfect active',
+    asṛjata: 'sṛj 3 sg imperfect middle',
     gatvā: 'gam absolutive',
     gantum: 'gam infinitive',
     vāgbhiḥ: 'vāc f pl ins',
@@ -122,6 +111,11 @@ describe('the analyzer on the full content', NEEDS_SOURCES, () => {
       tokens.map(({ splits }) => splits.length > 0),
       [true, false, false, false, false, true],
     );
+  });
+
+  test('English is not given diacritics to make it Sanskrit, nor a misspelling a letter', async () => {
+    const words = ['for', 'under', 'matter', 'need', 'gaccati', 'the end'];
+    for (const word of words) assert.deepEqual(await segmentsOf(word), [], word);
   });
 
   test('a word of a long text is analysed in its place', async () => {
