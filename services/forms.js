@@ -40,8 +40,11 @@ export function createForms({ content, headwords }) {
   const readingsOf = createReadingFinder(content, stems);
 
   async function lookupSpellings(spellingsByKey) {
-    const readings = await readingsOf(new Set([...spellingsByKey.values()].flat()));
-    const ids = [...readings.values()].flat().map(({ headwordId }) => headwordId);
+    const wanted = new Set([...spellingsByKey.values()].flat());
+    const readings = await readingsOf(wanted);
+    const ids = [...wanted].flatMap((form) =>
+      readings.get(form).map(({ headwordId }) => headwordId),
+    );
     const words = await headwords.byIds([...new Set(ids)].filter(Boolean));
     const hitsOf = (form) =>
       readings.get(form).map(({ headwordId, lemma, tag, count }) => ({
