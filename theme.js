@@ -59,6 +59,11 @@ export const shared = {
   column: { width: '100%', maxWidth: 720, alignSelf: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.small },
+  panel: {
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.block,
+    borderTopRightRadius: radius.block,
+  },
   shadow: { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.25)' },
 };
 

@@ -5,7 +5,7 @@ import Message from '../components/common/Message.js';
 import { pageProps } from '../components/common/Page.js';
 import Pending from '../components/common/Pending.js';
 import BookmarkRow from '../components/texts/BookmarkRow.js';
-import RenameSheet from '../components/texts/RenameSheet.js';
+import RenameDialog from '../components/texts/RenameDialog.js';
 import { placeOfPassage, TEXT_IDS } from '../services/passageIds.js';
 import { useBookmarksRevision, useOpenReader } from '../state/reading.js';
 import { services } from '../state/services.js';
@@ -50,7 +50,7 @@ export default function BookmarksScreen() {
           <Message icon="bookmark-outline" title={words.noBookmarks} hint={words.noBookmarksHint} />
         }
       />
-      {renamed && <RenameSheet bookmark={renamed} onClose={() => setRenamed(null)} />}
+      {renamed && <RenameDialog bookmark={renamed} onClose={() => setRenamed(null)} />}
     </>
   );
 }

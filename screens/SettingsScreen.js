@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../components/common/Button.js';
-import ConfirmSheet from '../components/common/ConfirmSheet.js';
+import ConfirmDialog from '../components/common/ConfirmDialog.js';
 import Page from '../components/common/Page.js';
 import Tile from '../components/common/Tile.js';
 import FontSizeStepper from '../components/more/FontSizeStepper.js';
@@ -47,7 +47,7 @@ export default function SettingsScreen() {
       </Section>
       <Button icon="time-outline" label={words.clearHistory} onPress={() => setConfirming(true)} />
       {isConfirming && (
-        <ConfirmSheet
+        <ConfirmDialog
           title={`${words.clearHistory}?`}
           message={words.clearHistoryHint}
           confirmLabel={strings.common.clear}

@@ -1,56 +1,52 @@
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { strings } from '../../strings/index.js';
-import { colors, radius, shared, space } from '../../theme.js';
-import AppText from './AppText.js';
-import Icon from './Icon.js';
-import Page from './Page.js';
-import Rise from './Rise.js';
-import Touchable from './Touchable.js';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { colors, MOTION_MS, shared, space } from '../../theme.js';
+import Overlay from './Overlay.js';
+import Panel from './Panel.js';
 
-/** A cream panel that slides up over the screen. Render it only while it is open. */
-export default function Sheet({ title, onClose, actions, children }) {
-  const { bottom } = useSafeAreaInsets();
+const MOST_OF_WINDOW = 0.8;
+const MOTION = { duration: MOTION_MS };
+
+// The library's own parts would be read out as sliders, in English.
+const Background = ({ style }) => <View style={[style, shared.panel]} />;
+const Handle = () => <View style={styles.handle} />;
+
+/** A cream sheet that is as tall as its content and can be dragged away. Render it only while it is open. */
+export default function Sheet(panelProps) {
+  const { height } = useWindowDimensions();
+  // On Android a modal is a window of its own, and needs its own root for gestures.
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <Pressable aria-hidden tabIndex={-1} style={shared.fill} onPress={onClose} />
-        <Rise distance={80} style={[styles.panel, { paddingBottom: bottom }]} testID="sheet">
-          <View style={styles.head}>
-            <AppText
-              role="heading"
-              size="title"
-              face="bold"
-              color={colors.word}
-              style={shared.fill}
-            >
-              {title}
-            </AppText>
-            <Touchable aria-label={strings.common.close} onPress={onClose} style={styles.close}>
-              <Icon name="close" size={26} />
-            </Touchable>
-          </View>
-          <Page contentContainerStyle={styles.body} automaticallyAdjustKeyboardInsets={false}>
-            {children}
-            {actions && <View style={styles.actions}>{actions}</View>}
-          </Page>
-        </Rise>
-      </KeyboardAvoidingView>
-    </Modal>
+    <Overlay onClose={panelProps.onClose}>
+      <GestureHandlerRootView style={styles.column}>
+        <BottomSheet
+          enablePanDownToClose
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          maxDynamicContentSize={height * MOST_OF_WINDOW}
+          animationConfigs={MOTION}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          onClose={panelProps.onClose}
+        >
+          <BottomSheetScrollView>
+            <Panel {...panelProps} />
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  panel: {
-    ...shared.column,
-    maxHeight: '80%',
-    backgroundColor: colors.card,
-    borderTopLeftRadius: radius.block,
-    borderTopRightRadius: radius.block,
+  column: { ...shared.column, flex: 1, pointerEvents: 'box-none' },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: space.gap,
+    borderRadius: 2,
+    backgroundColor: colors.quiet,
   },
-  head: { ...shared.row, paddingLeft: space.inset, padding: space.small },
-  close: { alignItems: 'center', alignSelf: 'flex-start' },
-  body: { padding: space.inset, paddingTop: space.tight, gap: space.gap },
-  actions: { ...shared.wrap, justifyContent: 'flex-end', gap: space.gap },
 });

@@ -6,7 +6,7 @@ import { colors, shared, space, TOUCH_TARGET } from '../../theme.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import Chip from '../common/Chip.js';
-import ConfirmSheet from '../common/ConfirmSheet.js';
+import ConfirmDialog from '../common/ConfirmDialog.js';
 import Notice from '../common/Notice.js';
 import ValueBar from '../common/ValueBar.js';
 import DownloadButton from './DownloadButton.js';
@@ -53,7 +53,7 @@ export default function PackControls({
           onPress={() => setConfirming(true)}
         />
         {isConfirming && (
-          <ConfirmSheet
+          <ConfirmDialog
             title={words.deleteTitle}
             message={words.deleteMessage(sizeLabel(pack.sizeBytes))}
             confirmLabel={common.delete}

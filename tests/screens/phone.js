@@ -30,6 +30,10 @@ jest.mock('expo-crypto', () => ({
   randomUUID: process.getBuiltinModule('node:crypto').randomUUID,
 }));
 jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('lottie-react-native', () => 'LottieView');
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),

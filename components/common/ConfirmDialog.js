@@ -1,10 +1,10 @@
 import { strings } from '../../strings/index.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
-import Sheet from './Sheet.js';
+import Dialog from './Dialog.js';
 
 /** Asks before something is removed. It closes itself either way. */
-export default function ConfirmSheet({ title, message, confirmLabel, onConfirm, onClose }) {
+export default function ConfirmDialog({ title, message, confirmLabel, onConfirm, onClose }) {
   function confirm() {
     onClose();
     onConfirm();
@@ -16,8 +16,8 @@ export default function ConfirmSheet({ title, message, confirmLabel, onConfirm, 
     </>
   );
   return (
-    <Sheet title={title} onClose={onClose} actions={actions}>
+    <Dialog title={title} onClose={onClose} actions={actions}>
       <AppText>{message}</AppText>
-    </Sheet>
+    </Dialog>
   );
 }

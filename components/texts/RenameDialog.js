@@ -7,10 +7,10 @@ import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import Field from '../common/Field.js';
 import Notice from '../common/Notice.js';
-import Sheet from '../common/Sheet.js';
+import Dialog from '../common/Dialog.js';
 
 /** Stays open after a failed save, so that the typed label is not lost. */
-export default function RenameSheet({ bookmark, onClose }) {
+export default function RenameDialog({ bookmark, onClose }) {
   const [label, setLabel] = useState(bookmark.label);
   const [hasFailed, setHasFailed] = useState(false);
   const isValid = isValidLabel(label);
@@ -28,7 +28,12 @@ export default function RenameSheet({ bookmark, onClose }) {
     </>
   );
   return (
-    <Sheet title={strings.texts.rename} onClose={onClose} actions={actions}>
+    <Dialog
+      title={strings.texts.rename}
+      onClose={onClose}
+      actions={actions}
+      hasUnsavedText={label !== bookmark.label}
+    >
       <Field
         autoFocus
         autoCapitalize="sentences"
@@ -44,6 +49,6 @@ export default function RenameSheet({ bookmark, onClose }) {
           {isValid ? strings.common.saveFailed : strings.texts.labelRule(MAX_LABEL_LENGTH)}
         </Notice>
       )}
-    </Sheet>
+    </Dialog>
   );
 }
