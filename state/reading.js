@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { change, createRevision } from './revisions.js';
 import { services } from './services.js';
+import { useOpenScreen } from './useOpenScreen.js';
 
 export const useBookmarksRevision = createRevision();
 export const usePositionsRevision = createRevision();
@@ -18,12 +17,4 @@ export const renameBookmark = (id, label) =>
 export const removeBookmark = (id) => change(useBookmarksRevision, services.bookmarks.remove(id));
 
 /** Returns a function that opens the Reader at { passageId, offset? }. */
-export function useOpenReader() {
-  const navigation = useNavigation();
-  return useCallback(
-    (position) => {
-      if (navigation.isFocused()) navigation.push('Reader', position);
-    },
-    [navigation],
-  );
-}
+export const useOpenReader = () => useOpenScreen('Reader');

@@ -1,14 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { useOpenScreen } from './useOpenScreen.js';
 
 /** Returns a function that opens a headword's entry on top of the current screen. */
 export function useOpenEntry() {
-  const navigation = useNavigation();
-  return useCallback(
-    (headwordId) => {
-      // A double tap would otherwise open the entry twice.
-      if (navigation.isFocused()) navigation.push('Entry', { headwordId });
-    },
-    [navigation],
-  );
+  const open = useOpenScreen('Entry');
+  return useCallback((headwordId) => open({ headwordId }), [open]);
 }
