@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Pending from '../components/common/Pending.js';
 import SearchBar from '../components/common/SearchBar.js';
@@ -29,12 +29,17 @@ export default function SearchScreen({ navigation }) {
   const answered = answer?.query;
   const openEntry = useOpenEntry();
 
+  // Were `open` to change with each answer, every row would be drawn twice.
+  const shownQuery = useRef(null);
+  useEffect(() => {
+    shownQuery.current = answered;
+  }, [answered]);
   const open = useCallback(
     (headwordId) => {
       openEntry(headwordId);
-      rememberSearch(answered);
+      rememberSearch(shownQuery.current);
     },
-    [openEntry, answered],
+    [openEntry],
   );
   const analyze = useCallback(() => {
     navigation.navigate('Analyzer', { text: answered });

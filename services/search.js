@@ -13,6 +13,9 @@ const NOTHING = { results: [], closeMatches: false, inUninstalled: 0, suggestAna
 // Words that only begin with a guess must leave room for close matches.
 const MAX_GUESSED_PREFIX_HITS = 10;
 
+// An inflected form, and no headword, so that it also has close matches.
+const WARM_UP_QUERY = 'devena';
+
 const isPlausibleGuess = ({ match, count }) => match !== 'form' || count > 0;
 
 /** How many dictionaries hold the word, if its best matches are all in ones not installed. */
@@ -66,7 +69,7 @@ export function createSearch({ content, volumes, headwords, forms, analyzer }) {
   return {
     find,
 
-    /** Loads the indexes ahead of the first search. They need no parsing, so nothing freezes. */
-    prepare: () => Promise.all([openIndex(), forms.prepare()]),
+    /** Loads the indexes, which need no parsing, and runs each tier's code and queries once. */
+    prepare: () => Promise.all([openIndex(), forms.prepare()]).then(() => find(WARM_UP_QUERY)),
   };
 }

@@ -25,7 +25,6 @@ const styles = StyleSheet.create({
   chip: {
     maxWidth: '100%',
     borderRadius: radius.chip,
-    overflow: 'hidden',
     paddingHorizontal: space.small,
     paddingVertical: 1,
   },

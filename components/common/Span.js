@@ -8,6 +8,8 @@ const DEVANAGARI_ENLARGEMENT = 1.14;
 const DEVANAGARI = /[\u0900-\u097f]/;
 const DEVANAGARI_RUN = /([\u0900-\u097f](?:[\u0900-\u097f\u200c\u200d .]*[\u0900-\u097f.])?)/;
 
+const ONLY_DEVANAGARI = /^[\u0900-\u097f][\u0900-\u097f .·]*$/;
+
 export const hasDevanagari = (children) =>
   Array.isArray(children)
     ? children.some(hasDevanagari)
@@ -17,30 +19,31 @@ export const hasDevanagari = (children) =>
 export const FontSizeContext = createContext(textSizes.body);
 
 // Neither font has the other's letters, so each run of Devanagari names its own.
-function DevanagariRun({ face, children }) {
-  const fontSize = useContext(FontSizeContext) * DEVANAGARI_ENLARGEMENT;
-  return <Text style={textStyle(fonts[face].devanagari, null, fontSize)}>{children}</Text>;
-}
-
-function inScriptRuns(child, face) {
+function inScriptRuns(child, devanagari) {
   if (typeof child !== 'string' || !DEVANAGARI.test(child)) return child;
   return child.split(DEVANAGARI_RUN).map((run, index) =>
     index % 2 === 0 ? (
       run
     ) : (
-      <DevanagariRun key={index} face={face}>
+      <Text key={index} style={devanagari}>
         {run}
-      </DevanagariRun>
+      </Text>
     ),
   );
 }
 
 /** Text inside an AppText, in its own face ('regular', 'italic' or 'bold') and colour. */
 export default function Span({ face = 'regular', color, style, children, ...textProps }) {
+  const fontSize = useContext(FontSizeContext) * DEVANAGARI_ENLARGEMENT;
+  const devanagari = hasDevanagari(children) && textStyle(fonts[face].devanagari, null, fontSize);
+  const isOneRun = typeof children === 'string' && ONLY_DEVANAGARI.test(children);
   return (
-    <Text style={[textStyle(fonts[face].latin, color), style]} {...textProps}>
-      {hasDevanagari(children)
-        ? Children.map(children, (child) => inScriptRuns(child, face))
+    <Text
+      style={[textStyle(fonts[face].latin, color), style, isOneRun && devanagari]}
+      {...textProps}
+    >
+      {devanagari && !isOneRun
+        ? Children.map(children, (child) => inScriptRuns(child, devanagari))
         : children}
     </Text>
   );

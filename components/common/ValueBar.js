@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.quiet,
     backgroundColor: colors.track,
-    overflow: 'hidden',
   },
-  fill: { height: '100%', borderRightWidth: 1.5, borderColor: colors.quiet },
+  // Its own rounded edge spares the track a clip, which is slow to draw.
+  fill: { height: '100%', borderRadius: 5, borderRightWidth: 1.5, borderColor: colors.quiet },
 });

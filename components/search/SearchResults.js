@@ -1,47 +1,49 @@
-import { memo, useEffect, useRef, useState } from 'react';
-import { FlatList, Platform, StyleSheet, View } from 'react-native';
-import { keyToScript } from '../../sanskrit/transliterate.js';
-import { useScript } from '../../state/settings.js';
-import { featuresInShort, lemmaName } from '../../strings/describe.js';
+import { memo, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { Platform, useWindowDimensions } from 'react-native';
 import { strings } from '../../strings/index.js';
-import { space } from '../../theme.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import Message from '../common/Message.js';
-import { pageProps } from '../common/Page.js';
-import HeadwordRow from '../words/HeadwordRow.js';
+import Page from '../common/Page.js';
+import ResultRow from './ResultRow.js';
 
 const words = strings.search;
 
-// A screenful is drawn first, and the rest once the user has paused.
-const FIRST_ROWS = 6;
-const REST_DELAY_MS = 120;
+// The rows that fit above the keyboard are drawn first. The rest follow, and yield to typing.
+const FIRST_ROWS = 4;
+const LEAST_ROW_HEIGHT = 80;
 
-const Result = memo(function Result({ result: { headword, form }, onOpen }) {
-  const script = useScript();
-  const note =
-    form &&
-    words.formOf(
-      keyToScript(form.key, script),
-      featuresInShort(form.features, form.variants),
-      lemmaName(headword, script),
-    );
-  return <HeadwordRow headword={headword} note={note} onPress={() => onOpen(headword.id)} />;
-});
-
+// With 100 rows at most, adding screenfuls costs less than a list that measures and drops its rows.
 function SearchResults({ answer, onOpen, onAnalyze, onShowVolumes }) {
-  const list = useRef(null);
-  const [shownWhole, setShownWhole] = useState(null);
-  const { results, closeMatches, inUninstalled, suggestAnalyzer } = answer;
+  const { query, results, closeMatches, inUninstalled, suggestAnalyzer } = answer;
+  const page = useRef(null);
+  const screenful = Math.ceil(useWindowDimensions().height / LEAST_ROW_HEIGHT);
+  const [scrolled, setScrolled] = useState({});
+  const drawn = useDeferredValue(answer, null);
+  const count = Math.min(results.length, scrolled.answer === drawn ? scrolled.count : screenful);
+  const rows = [
+    ...results.slice(0, FIRST_ROWS),
+    ...(drawn?.results.slice(FIRST_ROWS, count) ?? []),
+  ];
 
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-    const timer = setTimeout(() => setShownWhole(answer), REST_DELAY_MS);
-    return () => clearTimeout(timer);
+    page.current.scrollTo({ y: 0, animated: false });
   }, [answer]);
 
-  const hints = (closeMatches || inUninstalled > 0 || suggestAnalyzer) && (
-    <View style={styles.hints}>
+  function drawAhead({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    const isNearEnd = contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
+    if (isNearEnd && count < results.length) setScrolled({ answer, count: count + screenful });
+  }
+
+  // Keyed by position, a new answer updates its rows in place of building them anew.
+  return (
+    <Page
+      ref={page}
+      testID={`${drawn === answer ? 'results' : 'first results'} for ${query}`}
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      onScroll={drawAhead}
+      scrollEventThrottle={100}
+    >
       {suggestAnalyzer && (
         <Button icon="git-branch-outline" label={words.analyze} onPress={onAnalyze} />
       )}
@@ -59,32 +61,14 @@ function SearchResults({ answer, onOpen, onAnalyze, onShowVolumes }) {
           {words.closeMatches}
         </AppText>
       )}
-    </View>
-  );
-
-  // Rows are keyed by position, so that a new answer updates them in place of building them anew.
-  return (
-    <FlatList
-      {...pageProps}
-      ref={list}
-      testID={`results for ${answer.query}`}
-      data={shownWhole === answer ? results : results.slice(0, FIRST_ROWS)}
-      keyExtractor={(_, index) => String(index)}
-      renderItem={({ item }) => <Result result={item} onOpen={onOpen} />}
-      ListHeaderComponent={hints || null}
-      ListEmptyComponent={
-        inUninstalled > 0 ? null : (
-          <Message icon="help-circle-outline" title={words.nothing} hint={words.nothingHint} />
-        )
-      }
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      initialNumToRender={FIRST_ROWS}
-      maxToRenderPerBatch={4}
-      windowSize={3}
-    />
+      {rows.map((result, index) => (
+        <ResultRow key={index} result={result} onOpen={onOpen} />
+      ))}
+      {results.length === 0 && inUninstalled === 0 && (
+        <Message icon="help-circle-outline" title={words.nothing} hint={words.nothingHint} />
+      )}
+    </Page>
   );
 }
 
 export default memo(SearchResults);
-
-const styles = StyleSheet.create({ hints: { gap: space.gap } });

@@ -6,13 +6,15 @@ import Span from '../common/Span.js';
 export default function Lemma({ word, color = colors.navy }) {
   const spell = useSpelling();
   return (
-    <Span face="bold" color={color}>
+    <>
       {word.isRoot && (
         <Span face="bold" color={colors.root}>
           √
         </Span>
       )}
-      {spell(word.key)}
-    </Span>
+      <Span face="bold" color={color}>
+        {spell(word.key)}
+      </Span>
+    </>
   );
 }
