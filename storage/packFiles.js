@@ -6,7 +6,7 @@ const fileOf = (name) => new File(folder(), name);
 
 export const packFiles = {
   fileOf,
-  freeBytes: async () => Paths.availableDiskSpace,
+  freeBytes: async () => Paths.availableDiskSpace ?? Infinity, // Null when iOS cannot tell.
   names: async () => (folder().exists ? folder().list() : []).map(({ name }) => name),
   size: async (name) => (fileOf(name).exists ? fileOf(name).size : 0),
   sha256: (name) => fileOf(name).digest('SHA-256'),

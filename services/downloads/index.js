@@ -3,7 +3,7 @@ import { fromByteArray } from 'base64-js';
 import { createQueue } from '../../storage/queue.js';
 import { readCatalogue, spaceNeededFor } from './catalogue.js';
 import { createPackStore } from './store.js';
-import { createTransfer } from './transfer.js';
+import { createTransfer, isOutOfSpace } from './transfer.js';
 import { createVolumes } from './volumes.js';
 
 // Tidying that fails is done again at the next launch.
@@ -41,10 +41,10 @@ export async function openDownloads({ content, databaseFile, files, isOnline, on
   }
 
   async function problemOf(error, pack) {
-    if (await files.freeBytes().then((free) => free < pack.sizeBytes, leaveForNextLaunch)) {
-      return 'noSpace';
-    }
-    return error.problem ?? 'notSaved';
+    const isTight = await files
+      .freeBytes()
+      .then((free) => free < pack.sizeBytes, leaveForNextLaunch);
+    return isTight || isOutOfSpace(error) ? 'noSpace' : (error.problem ?? 'notSaved');
   }
 
   async function install(pack, signal) {

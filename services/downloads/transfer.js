@@ -6,6 +6,10 @@ const FRUITLESS_TRIES_ALLOWED = 3;
 /** A failure that trying again at once would not mend. `problem` names it for the user. */
 const failure = (problem) => Object.assign(new Error(problem), { problem });
 
+/** Only the error tells in Chromium, which reports a made-up figure as its free space. */
+export const isOutOfSpace = ({ name, message }) =>
+  /quota|no space|disk is full/i.test(`${name} ${message}`);
+
 export function createTransfer({ source, files, isOnline, tickMs = 1000 }) {
   const tick = () => new Promise((resolve) => setTimeout(resolve, tickMs));
 
@@ -29,6 +33,7 @@ export function createTransfer({ source, files, isOnline, tickMs = 1000 }) {
       if (sha256 !== pack.sha256) throw failure('otherContent');
       await source.get(pack.remotePath, onProgress, attempt.signal);
     } catch (error) {
+      if (isOutOfSpace(error)) throw failure('noSpace');
       if (!error.status) throw error;
       throw failure({ 404: 'missing', 416: 'damaged' }[error.status] ?? 'refused');
     } finally {

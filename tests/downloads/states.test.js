@@ -65,7 +65,7 @@ test('a disk that fills during the import fails it whole, and Retry works once t
   await app.install(FRIS);
   await app.database.exec('PRAGMA max_page_count = 1500');
   await app.install(APTE);
-  await app.assertEndsAs(APTE, 'failed', 'notSaved');
+  await app.assertEndsAs(APTE, 'failed', 'noSpace');
   await app.assertEndsAs(FRIS, 'installed');
 
   await app.database.exec('PRAGMA max_page_count = 100000');
