@@ -82,7 +82,8 @@ export function createSchemes({ content }) {
       declension(),
     ]);
     const members = hint?.last_member ? [hint.last_member] : [];
-    return engine.stemsOf({ ...headword, feminine: hint?.feminine, members });
+    const key = hint?.stem ?? headword.key;
+    return engine.stemsOf({ ...headword, key, feminine: hint?.feminine, members });
   }
 
   return {

@@ -54,6 +54,14 @@ export const PRONOMINAL_ADJECTIVES = [
 /** Nouns that are only feminine are no feminines of another word: parāvat, not parāvatī. */
 export const FEMININE_NOUNS = [[/at$/, { f: 'marut' }]];
 
+/** Pairs that the dictionaries cite in the dual, and that have no other number. */
+export const DUALS = [
+  [/pitarO$/, { m: 'mAtarapitarO' }],
+  [/.-.*tArO$/, { m: 'hotApotArO' }],
+  [/.-.*(?<!n|as|vy|marut|jit)O$/, { m: 'agnIzomO' }],
+  [/(patI|A-?gnI)$/, { m: 'dampatI' }],
+];
+
 export const ADJECTIVES = [
   [/^-(ur|bah|sAD|gur|laG|mfd|tan|pfT|svAd|paw|aR|fj)u$/, { f: inI(swap(/u$/, 'vI')) }],
   [/mAtf$/, { f: inI(swap(/f$/, 'rI')) }],
@@ -65,7 +73,7 @@ export const ADJECTIVES = [
 
 const REDUPLICATED = /(dadat|daDat|biBrat|jAgrat|juhvat|SAsat|jakzat|cakAsat|jahat|biByat)$/;
 const ATHEMATIC =
-  /(^-(a|sada)?sat|kurvat|[SkBv]fRvat|[ct]invat|sunvat|[^d]tanvat|bruvat|stuvat|Apnuvat|Saknuvat|jAnat|Gnat|dvizat|bfhat|jagat|pfzat|rudat|svapat|-adat|-yat|udyat|gfhRat|aSnat|yuYjat|udat)$/;
+  /(^-?(a|sada)?-?sat|uSat|^-?A-?yat|kurvat|[SkBv]fRvat|[ct]invat|sunvat|[^d]tanvat|bruvat|stuvat|Apnuvat|Saknuvat|jAnat|Gnat|dvizat|bfhat|jagat|pfzat|rudat|svapat|-adat|-yat|udyat|gfhRat|aSnat|yuYjat|udat)$/;
 const THEMATIC_IN_V_OR_M = /(jIvat|DAvat|[sd]ravat|-namat|Bramat|krAmat)$/;
 
 export const STEM_CLASSES = [
@@ -129,11 +137,12 @@ export const STEM_CLASSES = [
   [/Yc$/, { like: 'kruYc' }],
   [/(c|G|Dfk)$/, { like: 'vAc' }],
   [/^-asfj$/, { like: 'vaRij' }],
-  [/(rAj|yaj|yAj|[sm]fj|jj|q)$/, { like: 'samrAj' }],
+  [/(rAj|(?<!t)yaj|yAj|[sm]fj|jj|q)$/, { like: 'samrAj' }],
   [/j$/, { like: 'vaRij' }],
   [/(diS|dfS|spfS|Dfz)$/, { like: 'diS' }],
   [/[SzC]$/, { like: 'dviz' }],
-  [/anaq-?uh$/, { m: 'anaquh', f: PLAIN_I }],
+  [/anaq-?uh$/, { like: 'anaquh', f: PLAIN_I }],
+  [/sAh$/, { like: 'turAsAh' }],
   [/nah$/, { like: 'upAnah' }],
   [/vah$/, { like: 'havyavah' }],
   [/(duh|druh|dah|dih|[nR]ih|[nm]uh)$/, { like: 'kAmaduh' }],
@@ -147,7 +156,7 @@ export const STEM_CLASSES = [
   [/([^aAIe-]-?vas|ninIvas)$/, { like: 'vidvas', f: WEAK_I }],
   [/uSanas$/, { m: 'uSanas' }],
   [/as$/, { like: 'candramas', n: 'manas' }],
-  [/A-?Sis$/, { like: 'ASis' }],
+  [/(A|pra)-?Sis$/, { like: 'ASis' }],
   [/is$/, { like: 'havis' }],
   [/[uo]s$/, { like: 'cakzus' }],
   [/As$/, { like: 'BAs' }],

@@ -4,6 +4,7 @@ import { joinWithRetroflexion } from '../internalSandhi.js';
 import { tailOf } from './paradigm.js';
 import {
   ADJECTIVES,
+  DUALS,
   FEMININE_NOUNS,
   PARTICIPLE_CLASSES,
   PRONOMINAL_ADJECTIVES,
@@ -12,6 +13,7 @@ import {
 } from './stemClasses.js';
 
 const ADJECTIVE_CLASSES = [...ADJECTIVES, ...STEM_CLASSES];
+const NOUN_CLASSES = [...DUALS, ...STEM_CLASSES];
 const FEMININE_NOUN_CLASSES = [...FEMININE_NOUNS, ...STEM_CLASSES];
 const FEMININE_MODELS = { A: 'senA', I: 'nadI', U: 'vaDU', i: 'mati', u: 'Denu' };
 
@@ -27,11 +29,20 @@ const OTHER_CITATIONS = [
   [/(?<=.[aA])nt$/, 't'],
   [/(?<=.[tw])ar$/, 'f'],
   [/^ahar$/, 'ahan'],
+  [/^fBukzan$/, 'fBukzin'],
+  [/(?<=A)zAh$/, 'sAh'],
+  [/(?<=^(dvi|tri|catuz|eka|azwA|zaw|sahasra|Sata))pad$/, 'pAd'],
   [/(?<=^(prA|arvA|parA|avA|apA|dakziRA|uda|vizva|anva|.+ya))c$/, 'Yc'],
 ];
 
 const citedStem = (key) =>
   OTHER_CITATIONS.reduce((stem, [pattern, ending]) => stem.replace(pattern, ending), key);
+
+/** No noun in a long vowel is neuter, and one in ā or ī that is mostly feminine is only that. */
+function gendersOfNoun(key, genders) {
+  if (genders[0] === 'f' && /[AI]$/.test(key)) return ['f'];
+  return /[AIU]$/.test(key) ? genders.filter((gender) => gender !== 'n') : genders;
+}
 
 /** ṇatva reaches an n that was final until a suffix came: kārin, kāriṇī. */
 function respelled(key, stem) {
@@ -88,7 +99,8 @@ export function createStemFinder(paradigms) {
     }
     if (pos === 'verb' || pos === 'indecl') return [];
     const key = citedStem(cited);
-    const stated = genders.filter((gender) => GENDERS.includes(gender));
+    const listed = genders.filter((gender) => GENDERS.includes(gender));
+    const stated = pos === 'noun' ? gendersOfNoun(key, listed) : listed;
     const wanted = stated.length > 0 || !pos || pos === 'noun' ? stated : GENDERS;
     const marked = markLastMember(key, members);
 
@@ -99,7 +111,7 @@ export function createStemFinder(paradigms) {
       // Any other pronoun in a consonant is a case form or a sandhi form: aham, yac.
       if (stems.length > 0 || (pos === 'pronoun' && !/(a|vat)$/.test(key))) return stems;
     }
-    const nounClasses = stated.includes('m') ? STEM_CLASSES : FEMININE_NOUN_CLASSES;
+    const nounClasses = stated.includes('m') ? NOUN_CLASSES : FEMININE_NOUN_CLASSES;
     return wanted.flatMap((gender) => {
       const pronominal =
         pos === 'noun' ? [] : stemsByPattern(key, `-${key}`, PRONOMINAL_ADJECTIVES, gender);

@@ -1,6 +1,6 @@
 // `scheme` holds what Basics shows; its tables are declined on demand from `declension`, the one
-// row of the engine's data. `stem_hint` keeps what the dictionary says of a headword's feminine and
-// compound members, only where that changes how it declines.
+// row of the engine's data. `stem_hint` keeps what the dictionary says of a headword's stem, feminine
+// and compound members, only where that changes how it declines.
 export const SCHEME_SCHEMA = `
   CREATE TABLE scheme (
     id INTEGER PRIMARY KEY,
@@ -17,5 +17,10 @@ export const SCHEME_SCHEMA = `
     notes_ru TEXT NOT NULL
   );
   CREATE TABLE declension (paradigms TEXT NOT NULL);
-  CREATE TABLE stem_hint (headword_id INTEGER PRIMARY KEY, feminine TEXT, last_member TEXT);
+  CREATE TABLE stem_hint (
+    headword_id INTEGER PRIMARY KEY,
+    stem TEXT,
+    feminine TEXT,
+    last_member TEXT
+  );
 `;

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { CASES, GENDERS, NUMBERS, PARTS_OF_SPEECH } from '../../sanskrit/features.js';
 import { iastToKey, keyToIast } from '../../sanskrit/transliterate.js';
+import { stemsOfSandhiForms } from '../../tools/content/schemes/sandhiForms.js';
 import { SEEDED } from '../support/content.js';
 import { declension, stemsOf, tableOf } from './support.js';
 
@@ -30,6 +31,26 @@ const FORMS = {
     ['parivrāj m', 'nom sg', 'parivrāṭ'],
     ['mitra-druh m', 'nom sg', 'mitradhruk'],
     ['pur f', 'ins pl', 'pūrbhiḥ'],
+    ['tanu-tyaj m adj', 'nom sg', 'tanutyak'],
+  ],
+  'sāh has ṣ only where it closes (8.3.56), and anaḍuh keeps its stems in the neuter': [
+    ['turāsāh m', 'nom sg', 'turāṣāṭ'],
+    ['turāsāh m', 'ins pl', 'turāṣāḍbhiḥ'],
+    ['turā-ṣāh m', 'acc sg', 'turāsāham'],
+    ['sv-anaḍuh n adj', 'nom sg', 'svanaḍut'],
+    ['sv-anaḍuh n adj', 'nom pl', 'svanaḍvāṃhi'],
+  ],
+  'pād is short only before the vowels of the weak cases (6.4.130)': [
+    ['dvi-pād m adj', 'ins sg', 'dvipadā'],
+    ['dvi-pād m adj', 'loc pl', 'dvipātsu'],
+    ['catuṣ-pad n adj', 'nom sg', 'catuṣpāt'],
+    ['sam-pad f', 'nom sg', 'sampat'],
+  ],
+  'a pair that is cited in the dual declines in the dual': [
+    ['agnī-ṣomau m', 'gen du', 'agnīṣomayoḥ'],
+    ['mātara-pitarau m', 'ins du', 'mātarapitṛbhyām'],
+    ['hotā-potārau m', 'gen du', 'hotāpotroḥ'],
+    ['dam-patī m', 'gen du', 'dampatyoḥ'],
   ],
   'a compound follows its last member': [
     ['su-dhī m', 'acc sg', 'sudhiyam'],
@@ -49,6 +70,7 @@ const FORMS = {
     ['udañc f adj', 'nom sg', 'udīcī'],
     ['paśyat f adj', 'nom sg', 'paśyantī'],
     ['sat f adj', 'nom sg', 'satī'],
+    ['a-sat f adj', 'nom sg', 'asatī'],
     ['parāvat f', 'abl sg', 'parāvataḥ'],
   ],
   'the part of speech tells pronouns from nouns': [
@@ -92,9 +114,35 @@ test('a word opens a compound in its middle stem', () => {
 });
 
 test('verbs, indeclinables and entries that are themselves inflected have no declension', () => {
-  for (const word of ['gam m verb', 'ca m indecl', 'agnīṣomau m', 'vāk f', 'aham m pronoun']) {
+  for (const word of [
+    'gam m verb',
+    'ca m indecl',
+    'pāṇau m',
+    'bhasmī n',
+    'vāk f',
+    'aham m pronoun',
+  ]) {
     assert.deepEqual(stemsOf(word), [], word);
   }
+});
+
+test('a feminine noun in ā is not also declined as a masculine root stem', () => {
+  const count = (key, genders) => declension.stemsOf({ key, pos: 'noun', genders }).length;
+  assert.equal(count('utkaRWA', ['f', 'm']), 1);
+  assert.equal(count('gopA', ['m', 'f']), 2);
+});
+
+test('a pointer entry that is a stem in sandhi is known by that stem', () => {
+  const entries = 'Bagavat Bagavad* tejas tejo* vAc vAg* hft hfd go*'.split(' ');
+  const headwords = entries.map((entry) => {
+    const key = entry.replace('*', '');
+    return { id: key, key, pos: 'noun', isPointer: key !== entry };
+  });
+  assert.deepEqual(Object.fromEntries(stemsOfSandhiForms(headwords)), {
+    Bagavad: 'Bagavat',
+    tejo: 'tejas',
+    vAg: 'vAc',
+  });
 });
 
 test('any key gives whole tables or none', () => {

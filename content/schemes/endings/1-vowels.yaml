@@ -317,3 +317,25 @@ rai:
     abl: āyaḥ ābhyām ābhyaḥ
     gen: āyaḥ āyoḥ āyām
     loc: āyi āyoḥ āsu
+
+# Pairs that the dictionaries cite in the dual.
+agnīṣomau:
+  like: deva
+  drops: au
+  compound: a
+  m: { nom acc voc: — au —, ins dat abl: — ābhyām —, gen loc: — ayoḥ — }
+dampatī:
+  like: agni
+  drops: ī
+  compound: i
+  m: { nom acc voc: — ī —, ins dat abl: — ibhyām —, gen loc: — yoḥ — }
+mātarapitarau:
+  like: pitṛ
+  drops: arau
+  compound: ṛ
+  m: { nom acc voc: — arau —, ins dat abl: — ṛbhyām —, gen loc: — roḥ — }
+hotāpotārau:
+  like: kartṛ
+  drops: ārau
+  compound: ṛ
+  m: { nom acc voc: — ārau —, ins dat abl: — ṛbhyām —, gen loc: — roḥ — }

@@ -31,7 +31,12 @@ pad:
     abl: adaḥ adbhyām adbhyaḥ
     gen: adaḥ adoḥ adām
     loc: adi adoḥ atsu
-dvipād: { like: pad, drops: ād, compound: āt, mf: {} }
+dvipād:
+  like: pad
+  drops: ād
+  compound: āt
+  mf: { ins: . ādbhyām ādbhiḥ, dat abl: . ādbhyām ādbhyaḥ, loc: . . ātsu }
+  n: { nom acc voc: āt adī āndi }
 
 samidh: { scheme: 27, like: marut, finals: dh budh bādh gṛdh, fm: {}, n: *neuter }
 kakubh: { like: samidh, finals: p b bh dabh gṛbh, closesAs: p, fm: {}, n: {} }
@@ -76,6 +81,20 @@ anaḍuh:
     gen: uhaḥ uhoḥ uhām
     loc: uhi uhoḥ utsu
     voc: van vāhau vāhaḥ
+  n: { nom acc voc: ut uhī vāṃhi }
+turāsāh:
+  like: madhulih
+  drops: sāh
+  compound: ṣāṭ
+  mf:
+    nom voc: ṣāṭ sāhau sāhaḥ
+    acc: sāham sāhau sāhaḥ
+    ins: sāhā ṣāḍbhyām ṣāḍbhiḥ
+    dat: sāhe ṣāḍbhyām ṣāḍbhyaḥ
+    abl: sāhaḥ ṣāḍbhyām ṣāḍbhyaḥ
+    gen: sāhaḥ sāhoḥ sāhām
+    loc: sāhi sāhoḥ ṣāṭsu
+  n: { nom acc voc: ṣāṭ sāhī sāṃhi }
 
 gir: { scheme: 34, like: marut, finals: ir ur r l ṇ m, fm: {}, n: *neuter }
 

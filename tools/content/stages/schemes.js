@@ -4,20 +4,24 @@ import { createDeclension } from '../../../sanskrit/declension/index.js';
 import { SCHEME_SCHEMA } from '../../../storage/schema/schemes.js';
 import { expectCount } from '../reading.js';
 import { readEndings } from '../schemes/readEndings.js';
+import { stemsOfSandhiForms } from '../schemes/sandhiForms.js';
 import { schemeRows } from '../schemes/schemeRows.js';
 
 export const needs = ['headwords'];
 export const files = ['schemes'];
 
 function hintRows(headwords, { stemsOf }) {
-  const needsHint = ({ key, pos, genders, feminine, members }) =>
-    (feminine || members) &&
-    !isDeepStrictEqual(
-      stemsOf({ key, pos, genders, feminine, members }),
-      stemsOf({ key, pos, genders }),
-    );
+  const sandhiForms = stemsOfSandhiForms(headwords);
+  const needsHint = ({ id, key, pos, genders, feminine, members }) =>
+    sandhiForms.has(id) ||
+    ((feminine || members) &&
+      !isDeepStrictEqual(
+        stemsOf({ key, pos, genders, feminine, members }),
+        stemsOf({ key, pos, genders }),
+      ));
   return headwords.filter(needsHint).map(({ id, feminine, members }) => ({
     headword_id: id,
+    stem: sandhiForms.get(id),
     feminine,
     last_member: members?.at(-1),
   }));
