@@ -29,3 +29,29 @@ export function thematicStem(root, verbClass) {
   if (verbClass === 6) return `${root}a`;
   return verbClass === 10 ? `${guna(root)}aya` : null;
 }
+
+const REDUPLICATED = {
+  k: 'c',
+  K: 'c',
+  g: 'j',
+  G: 'j',
+  h: 'j',
+  C: 'c',
+  T: 't',
+  D: 'd',
+  P: 'p',
+  B: 'b',
+};
+const INTENSIVE_VOWELS = { a: 'A', A: 'A', i: 'e', I: 'e', u: 'o', U: 'o', f: 'arI' };
+const ONE_SYLLABLE = /^([^aAiIuUfFxeEoO]+)([aAiIuUf])([^aAiIuUfFxeEoO]?)$/;
+// These change more: seṣicya, vevidhya, jarīgṛhya, jañjapya, panīpatya, cañcūrya.
+const IRREGULAR_INTENSIVE = /^s|^(vyaD|grah|han|jap|jaB|dah|daS|paS|pat|pad|car|Pal)$/;
+
+/** lelihya, pāpacya, jaṅgamya, narīnṛtya (7.4.82–90); null for a root of any other shape. */
+export function intensiveStem(root) {
+  const [, start, vowel, end] = ONE_SYLLABLE.exec(root) ?? [];
+  if (!start || (!end && 'Af'.includes(vowel)) || IRREGULAR_INTENSIVE.test(root)) return null;
+  const syllable = vowel === 'a' && /[nRm]/.test(end) ? 'aM' : INTENSIVE_VOWELS[vowel];
+  const body = end ? root : start + vowel.toUpperCase();
+  return `${REDUPLICATED[root[0]] ?? root[0]}${syllable}${body.replace(/^C/, 'cC')}ya`;
+}

@@ -24,6 +24,7 @@ test("any content reads rāmo'pi, and the core vocabulary's nouns and verbs", as
   assert.equal(await firstReading("rāmo'pi"), 'rāma m sg nom');
   assert.equal(await firstReading('dharmeṇa'), 'dharma m sg ins');
   assert.equal(await firstReading('agacchan'), 'gam 3 pl imperfect active');
+  assert.equal(await firstReading('anvagacchat'), 'anugam 3 sg imperfect active');
 });
 
 test('text past the limit is refused, and text at the limit is not', async () => {
@@ -76,8 +77,11 @@ describe('the analyzer on the full content', NEEDS_SOURCES, () => {
     cakāra: 'kṛ 3 sg perfect active',
     abhūt: 'bhū 3 sg aorist active',
     kārayati: 'kṛ 3 sg present active causative',
-    anvagacchat: 'anugam 3 sg imperfect active',
+    vyākaraṇataḥ: 'vyākaraṇa n sg abl',
     asṛjata: 'sṛj 3 sg imperfect middle',
+    lelihyase: 'lih 2 sg present middle intensive',
+    jaṅgamyate: 'gam 3 sg present middle intensive',
+    karavāvahai: 'kṛ 1 du imperative middle',
     gatvā: 'gam absolutive',
     gantum: 'gam infinitive',
     vāgbhiḥ: 'vāc f pl ins',

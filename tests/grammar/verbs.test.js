@@ -64,6 +64,8 @@ describe('the verbs of the dictionary', NEEDS_SOURCES, () => {
     ['kṛ', 'kartavya', 'gerundive'],
     ['dṛś', 'paśyanti', '3 pl present active'],
     ['dṛś', 'dadṛśe', '3 sg perfect middle'],
+    ['nṛt', 'narīnṛtyate', '3 sg present middle intensive'],
+    ['pac', 'pāpacyate', '3 sg present middle intensive'],
     ['bandh', 'baddhvā', 'absolutive'],
     ['anugam', 'anvagacchat', '3 sg imperfect active'],
     ['āgam', 'āgatya', 'absolutive'],

@@ -32,7 +32,9 @@ function createVerbTagger({ stems, endingSets }) {
         ),
     );
   const period = (tag) => {
-    const { tense } = unpackTag(tag).features;
+    const { tense, person } = unpackTag(tag).features;
+    // The corpus calls the imperative's first persons by their origin: karavāṇi, karavāvahai.
+    if (tense === 'subjunctive' && person === 1) return 'imperative';
     return PASTS.includes(tense) ? 'past' : tense;
   };
   return (form, headwordId, tag) => {

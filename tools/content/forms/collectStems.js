@@ -5,13 +5,13 @@ import { joinWithRetroflexion } from '../../../sanskrit/internalSandhi.js';
 import { pausaForms, withClassNasals } from '../../../sanskrit/sandhi/pausa.js';
 import { MASKS, packTag } from '../../../sanskrit/tags.js';
 import { lemmaCountOf } from '../../../services/forms/stemRecords.js';
+import { stemsOfSandhiForms } from '../schemes/sandhiForms.js';
 import { createEndingSets } from './endingSets.js';
+import { isWord } from './isWord.js';
 
 // Declension looks no further back than this, but for an r or ṣ that makes a later n retroflex.
 const SOUNDS_BEFORE_TAIL = 2;
 const PRESENT_SYSTEM = ['present', 'imperative', 'optative'];
-
-const isWord = (key) => /^[a-zA-Z]+$/.test(key);
 
 /** The engine writes a final r as visarga; the index keeps it (pitar, dvār). */
 function indexedForm(form, stem) {
@@ -29,7 +29,11 @@ function declinedForms(declension, stem, paradigm) {
     }),
   );
   const members = declension.compoundForms(stem, paradigm);
-  return [...cells, ...members.map((form) => [form, packTag({ compound: true })])]
+  // The suffix -tas makes an ablative of any stem (5.4.45): vyākaraṇataḥ. Tables do not show it.
+  const ablatives = members
+    .filter((form) => /[aAiIuUf]$/.test(form))
+    .map((form) => [`${form}taH`, packTag({ case: 'abl', number: 'sg', gender })]);
+  return [...cells, ...ablatives, ...members.map((form) => [form, packTag({ compound: true })])]
     .filter(([form]) => form)
     .map(([form, tag]) => [indexedForm(form, stem), tag]);
 }
@@ -79,9 +83,10 @@ export function collectStems(headwords, verbs, declension) {
     }
   }
 
+  const sandhiForms = stemsOfSandhiForms(headwords);
   for (const headword of headwords) {
     const { key, pos } = headword;
-    if (!isWord(key) || pos === 'verb') continue;
+    if (!isWord(key) || pos === 'verb' || sandhiForms.has(headword.id)) continue;
     const declined = declension.stemsOf(headword);
     const asItIs = () => endingSets.factor([[pausaForms(key)[0], 0]]);
     add(headword, packTag({ pos }), declined.length > 0 ? declined.flatMap(decline) : asItIs());

@@ -4,6 +4,7 @@
 import { spells } from '../../../sanskrit/sandhi/join.js';
 import { allJunctions } from '../../../sanskrit/sandhi/junctions.js';
 import { pausaForms, withClassNasals } from '../../../sanskrit/sandhi/pausa.js';
+import { isWord } from './isWord.js';
 
 const MAX_TRIES = 40;
 const SHARED_START = 2;
@@ -14,8 +15,6 @@ const mended = (key) =>
     .replace(/ṁ/g, 'M')
     .replace(/(?<=[aAiIuUfeEoO])\uffb1/g, 'L')
     .replace(/\uffb1/g, 'x');
-
-const isWord = (key) => /^[a-zA-Z]+$/.test(key);
 
 // The corpus writes saḥ and eṣaḥ now with their visarga and now without.
 const FULL_PRONOUNS = { 'tad sa': 'saH', 'etad eza': 'ezaH' };

@@ -2,10 +2,9 @@
 // the verses have, and how many have an analysis. Held-out text has none.
 import { wordsIn } from '../../../services/texts/sanskritText.js';
 import { VERSE_WORD_SCHEMA } from '../../../storage/schema/texts.js';
-import { attestedReadings } from '../forms/attested.js';
 import { createVerseAligner } from '../texts/alignVerses.js';
 
-export const needs = ['gita', 'corpus', 'corpus-forms', 'headwords', 'stems'];
+export const needs = ['gita', 'corpus', 'attested'];
 
 /** A sentence's tokens, with the index of each word that they are made of. */
 function tokensOf({ sentenceEnds, sentenceTexts, startsToken }, sentence) {
@@ -28,10 +27,7 @@ function sentencesOf(corpus, chapterNumber) {
 
 export function run({ resultOf, tables }) {
   const [verses, corpus] = [resultOf('gita'), resultOf('corpus')];
-  const { readings, readingOfWord } = attestedReadings(
-    corpus,
-    ...['corpus-forms', 'headwords', 'stems'].map((name) => resultOf(name)),
-  );
+  const { readings, readingOfWord } = resultOf('attested');
   const rows = [];
   for (const [chapter, ofChapter] of Map.groupBy(verses, (verse) => verse.chapter)) {
     const align = createVerseAligner(sentencesOf(corpus, chapter));

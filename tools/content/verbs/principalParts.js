@@ -1,5 +1,6 @@
 // Gathers for each root the stems that the tables and the dictionary give, and fills in by rule.
-import { causativeStem, thematicStem } from '../../../sanskrit/conjugation/stems.js';
+import { causativeStem, intensiveStem, thematicStem } from '../../../sanskrit/conjugation/stems.js';
+import { unique } from '../unique.js';
 import { emptyRoot } from './readTables.js';
 
 const ATHEMATIC_CLASSES = [2, 3, 5, 7, 8, 9];
@@ -7,8 +8,6 @@ const STARTS_WITH_VOWEL = /^[aAiIuUfeEoO]/;
 
 /** Roots that make some of their tenses from another, or that the tables spell otherwise. */
 const BORROWS_FROM = { dfS: ['paS'], gE: ['gA'], mUrC: ['murC'], hvA: ['hve'], pracC: ['praC'] };
-
-const unique = (values) => [...new Set(values)];
 
 function merged(...parts) {
   const fields = Object.keys(emptyRoot());
@@ -76,6 +75,8 @@ export function principalParts(root, { tabled = emptyRoot(), own = {}, verbs, is
     causatives.push(causativeStem(root));
   }
   const desideratives = isAttested ? (own.desiderativeStems ?? []).slice(0, 1) : [];
+  const needsIntensive = isTabled && isAttested && tabled.intensiveStems.length === 0;
+  const intensives = needsIntensive ? [intensiveStem(root)].filter(Boolean) : [];
   const voices = unique([...tabled.voices, ...statedBy(verbs, 'voices')]);
   const classes = isTabled ? tabled.athematicTables.map(([number]) => number) : (own.classes ?? []);
   return {
@@ -89,6 +90,6 @@ export function principalParts(root, { tabled = emptyRoot(), own = {}, verbs, is
     derivedStems,
     causativeStems: unique(causatives).filter((stem) => !derivedStems.includes(stem)),
     desiderativeStems: unique([...tabled.desiderativeStems, ...desideratives]),
-    intensiveStems: unique(tabled.intensiveStems),
+    intensiveStems: unique([...tabled.intensiveStems, ...intensives]),
   };
 }
