@@ -7,6 +7,7 @@ import Page from '../components/common/Page.js';
 import Pending from '../components/common/Pending.js';
 import Examples from '../components/schemes/Examples.js';
 import TableCard from '../components/schemes/TableCard.js';
+import WholeWords from '../components/schemes/WholeWords.js';
 import Gloss from '../components/words/Gloss.js';
 import { services } from '../state/services.js';
 import { useSpelling } from '../state/settings.js';
@@ -46,18 +47,18 @@ export default function SchemeScreen({ navigation, route }) {
   return (
     <Page testID="scheme">
       <Card>
-        <AppText size="word" face="bold" color={colors.word} style={shared.centredText}>
+        <WholeWords size="word" face="bold" color={colors.word} style={shared.centredText}>
           {spell((headword ?? scheme).key)}
-        </AppText>
+        </WholeWords>
         {headword ? (
           <Gloss headword={headword} numberOfLines={2} style={shared.centredText} />
         ) : (
           <AppText style={shared.centredText}>{scheme.meaning[language]}</AppText>
         )}
         {!headword && (
-          <AppText face="bold" color={colors.grammar} style={shared.centredText}>
+          <WholeWords face="bold" color={colors.grammar} style={shared.centredText}>
             {scheme.title[language]}
-          </AppText>
+          </WholeWords>
         )}
       </Card>
       {tables.map((table, index) => (
@@ -69,9 +70,9 @@ export default function SchemeScreen({ navigation, route }) {
         />
       ))}
       <Card>
-        <AppText role="heading" size="title" face="bold" color={colors.navy}>
+        <WholeWords role="heading" size="title" face="bold" color={colors.navy}>
           {headword ? scheme.title[language] : strings.basics.notes}
-        </AppText>
+        </WholeWords>
         <MarkdownText>{scheme.notes[language]}</MarkdownText>
       </Card>
       {!headword && (

@@ -3,7 +3,7 @@ import { russianPlural } from './numbers.js';
 export default {
   en: {
     field: 'Search the schemes',
-    placeholder: 'Word, ending or title',
+    placeholder: 'rāma, -an',
     count: (count) => (count === 1 ? '1 scheme' : `${count} schemes`),
     stemsIn: (endings) => `Stems in ${endings}`,
     groups: { pronoun: 'Pronouns', numeral: 'Numerals' },
@@ -20,7 +20,7 @@ export default {
   },
   ru: {
     field: 'Поиск по схемам',
-    placeholder: 'Слово или окончание',
+    placeholder: 'rāma, -an',
     count: (count) => `${count} ${russianPlural(count, 'схема', 'схемы', 'схем')}`,
     stemsIn: (endings) => `Основы на ${endings}`,
     groups: { pronoun: 'Местоимения', numeral: 'Числительные' },

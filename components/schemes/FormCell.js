@@ -6,9 +6,10 @@ import Span from '../common/Span.js';
 
 /**
  * A cell's forms, one a line. What follows the first `fixedLength` sounds is coloured as the
- * ending, in IAST only: Devanagari joins a stem and an ending in one letter.
+ * ending, in IAST only: Devanagari joins a stem and an ending in one letter. The first `from`
+ * sounds are left out, for a hyphen.
  */
-export default function FormCell({ forms, fixedLength }) {
+export default function FormCell({ forms, fixedLength, from }) {
   const spell = useSpelling();
   const showsEnding = useScript() === 'iast' && fixedLength > 0;
   if (forms.length === 0) {
@@ -19,8 +20,8 @@ export default function FormCell({ forms, fixedLength }) {
     );
   }
   return forms.map((form) => (
-    <AppText key={form} selectable>
-      {spell(showsEnding ? form.slice(0, fixedLength) : form)}
+    <AppText key={form} selectable aria-label={from > 0 ? spell(form) : undefined}>
+      {(from > 0 ? '-' : '') + spell(form.slice(from, showsEnding ? fixedLength : undefined))}
       {showsEnding && <Span color={colors.accentSmall}>{spell(form.slice(fixedLength))}</Span>}
     </AppText>
   ));

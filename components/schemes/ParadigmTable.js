@@ -1,42 +1,35 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CASES, NUMBERS } from '../../sanskrit/features.js';
-import { useFontFactor, useScript } from '../../state/settings.js';
+import { useScript, useSpelling } from '../../state/settings.js';
 import { strings } from '../../strings/index.js';
-import { colors, radius, shared, space, textSizes } from '../../theme.js';
+import { colors, radius, shared, space } from '../../theme.js';
 import AppText from '../common/AppText.js';
 import FormCell from './FormCell.js';
-import { tableLayout } from './tableLayout.js';
+import { fixedPartOf, tableLayout } from './tableLayout.js';
+import { useCardEms } from './useCardEms.js';
 
 const { terms } = strings.grammar;
 const LABEL_EMS = Math.max(...CASES.map((name) => terms[name][1].length)) * 0.58 + 0.4;
-const MARGINS = 2 * (space.gap + space.inset);
-
-/** How many sounds of the stem all its forms share. */
-function fixedLengthOf({ stem, forms }) {
-  const all = forms.flat(2);
-  let length = stem.length;
-  while (!all.every((form) => form.startsWith(stem.slice(0, length)))) length--;
-  return length;
-}
 
 const Label = (props) => <AppText size="small" face="bold" color={colors.grammar} {...props} />;
 
 /** Eight cases by three numbers, for a card on a page. It gives up the grid before it breaks a word. */
 export default function ParadigmTable({ table }) {
-  const { width, fontScale } = useWindowDimensions();
-  const em = textSizes.body * useFontFactor() * fontScale;
-  const { kind, columns } = tableLayout(table.forms, {
+  const spell = useSpelling();
+  const { em, availableEms } = useCardEms()('body');
+  const { kind, columns, start } = tableLayout(table, {
     script: useScript(),
-    availableEms: (Math.min(width, shared.column.maxWidth) - MARGINS) / em,
+    availableEms,
     labelEms: LABEL_EMS,
   });
   const isStacked = kind === 'stacked';
   const labelStyle = kind === 'beside' ? { width: LABEL_EMS * em } : styles.wholeLine;
   const cellStyle = (column) => (isStacked ? styles.stackedCell : { flex: columns[column] });
-  const fixedLength = fixedLengthOf(table);
+  const fixedLength = fixedPartOf(table).length;
 
   return (
     <View role="table" testID="paradigm">
+      {start !== '' && <AppText face="bold" color={colors.word}>{`${spell(start)}-`}</AppText>}
       {!isStacked && (
         <View role="row" style={styles.row}>
           {kind === 'beside' && <View role="columnheader" style={labelStyle} />}
@@ -60,7 +53,11 @@ export default function ParadigmTable({ table }) {
                 </AppText>
               )}
               <View style={shared.shrink}>
-                <FormCell forms={table.forms[row][column]} fixedLength={fixedLength} />
+                <FormCell
+                  forms={table.forms[row][column]}
+                  fixedLength={fixedLength}
+                  from={start.length}
+                />
               </View>
             </View>
           ))}

@@ -8,6 +8,7 @@ import AppText from '../common/AppText.js';
 import Card from '../common/Card.js';
 import Chip from '../common/Chip.js';
 import Span from '../common/Span.js';
+import WholeWords from './WholeWords.js';
 
 function SchemeRow({ scheme, onOpen }) {
   const [spell, script] = [useSpelling(), useScript()];
@@ -22,7 +23,7 @@ function SchemeRow({ scheme, onOpen }) {
         </AppText>
         <Chip label={String(scheme.id)} ground={colors.tile} />
       </View>
-      <AppText size="small">{scheme.title[language]}</AppText>
+      <WholeWords size="small">{scheme.title[language]}</WholeWords>
     </Card>
   );
 }

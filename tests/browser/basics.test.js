@@ -45,10 +45,12 @@ describe('the declension reference, on a narrow phone', NEEDS_BROWSER, () => {
     await app.page.getByRole('link', { name: 'Declension' }).click();
     const tables = byTestId(app.page, 'paradigm');
     await tables.first().waitFor();
+    // The word is too long for this phone's grid, which gives its start once.
+    await tables.first().getByText('sunda-').waitFor();
     const nominatives = await Promise.all((await tables.all()).map(cellsOf));
     assert.deepEqual(
-      nominatives.map(([first]) => first.split('\n').at(-1)),
-      ['sundaraḥ', 'sundarī', 'sundaram'],
+      nominatives.map(([first]) => first),
+      ['-raḥ', '-rī', '-ram'],
     );
   });
 
@@ -77,5 +79,8 @@ describe('the declension reference, on a narrow phone', NEEDS_BROWSER, () => {
       assert.deepEqual(text, { fontSize: '30px', lines: 1 });
       assert.ok(right <= 320);
     }
+    const title = byTestId(app.page, 'scheme').getByText('bhagavat', { exact: true }).first();
+    const { height } = await title.boundingBox();
+    assert.ok(height < 80, `the title is ${height} points high`);
   });
 });
