@@ -21,7 +21,7 @@ test('a short word has a grid of whole forms', () => {
 test('a long word keeps its grid, and gives its first syllables once', () => {
   assert.equal(layoutOf('bhagavat m', PHONE_EMS), 'beside bhaga');
   assert.equal(layoutOf('mahā-bhārata n', PHONE_EMS), 'beside mahābhāra');
-  assert.equal(layoutOf('parama-haṃsa m', 16, 'devanagari'), 'beside parama');
+  assert.equal(layoutOf('parama-haṃsa m', 16, 'devanagari'), 'above parama');
 });
 
 test('with no room for any grid, whole forms are stacked', () => {
