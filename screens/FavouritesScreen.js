@@ -1,16 +1,11 @@
-import { useCallback, useState } from 'react';
-import { FlatList } from 'react-native';
 import Message from '../components/common/Message.js';
-import { pageProps } from '../components/common/Page.js';
-import Pending from '../components/common/Pending.js';
+import RecordList from '../components/common/RecordList.js';
 import FavouriteRow from '../components/more/FavouriteRow.js';
 import { isStarterContent } from '../state/downloads.js';
 import { useFavouritesRevision } from '../state/favourites.js';
 import { services } from '../state/services.js';
-import { useLoaded } from '../state/useLoaded.js';
 import { strings } from '../strings/index.js';
 
-const FIRST_READ = 50;
 const words = strings.more.favourites;
 
 /** An update may have merged a headword into another of the same spelling. */
@@ -29,23 +24,14 @@ async function loadFavourites(limit) {
 }
 
 export default function FavouritesScreen() {
-  // Only as many are read as the user scrolls to, twice as many each time.
-  const [limit, setLimit] = useState(FIRST_READ);
-  const load = useCallback(() => loadFavourites(limit), [limit]);
-  const { data: favourites, ...pending } = useLoaded(load, useFavouritesRevision());
-
-  if (!favourites) return <Pending {...pending} />;
   return (
-    <FlatList
-      {...pageProps}
+    <RecordList
       testID="favourites"
-      data={favourites}
+      read={loadFavourites}
+      revision={useFavouritesRevision()}
       keyExtractor={({ headwordId }) => String(headwordId)}
       renderItem={({ item }) => <FavouriteRow favourite={item} />}
       ListEmptyComponent={<Message icon="star-outline" title={words.none} hint={words.noneHint} />}
-      onEndReached={() => favourites.length === limit && setLimit(limit * 2)}
-      initialNumToRender={8}
-      windowSize={5}
     />
   );
 }

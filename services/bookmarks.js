@@ -1,3 +1,5 @@
+import { IDS_OF_A_TEXT } from './passageIds.js';
+
 export const MAX_LABEL_LENGTH = 60;
 
 const tidied = (label) => label.normalize().replace(/\s+/g, ' ').trim();
@@ -21,11 +23,12 @@ function stored(label) {
 
 export function createBookmarks({ user, newId }) {
   return {
-    /** Newest first. */
-    list: () =>
+    /** By text, and in each the newest first. */
+    list: (limit = -1) =>
       user.all(
         `SELECT id, passage_id AS passageId, label, created_at AS createdAt
-         FROM bookmark ORDER BY rowid DESC`,
+         FROM bookmark ORDER BY passage_id / ${IDS_OF_A_TEXT}, rowid DESC LIMIT ?`,
+        [limit],
       ),
 
     add: async (passageId, label) =>

@@ -2,6 +2,8 @@
 // Gita 2.13 is 1_00_002_013, and Ramayana 1.29.7 is 2_01_029_007. Users store these: never renumber.
 export const TEXT_IDS = ['gita', 'ramayana'];
 
+export const IDS_OF_A_TEXT = 100_000_000;
+
 // Dutt's paragraphs are counted from here, so that none is mistaken for a verse of its sarga.
 // Each has room for the parts that a long one is cut into.
 const PARAGRAPH_BASE = 500;

@@ -4,6 +4,7 @@ import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import { defaultLabel, MAX_LABEL_LENGTH } from '../../services/bookmarks.js';
 import { positionAt, scrollYOf } from '../../services/texts/scrollPosition.js';
+import { sectionIdOf, verseId } from '../../services/passageIds.js';
 import { openUserRecords } from '../../services/userRecords.js';
 import { openNodeDatabase } from '../../storage/nodeDatabase.js';
 import { SEEDED } from '../support/content.js';
@@ -23,6 +24,15 @@ describe('bookmarks', () => {
     await bookmarks.rename(second.id, "  it's\n100% ");
     await bookmarks.remove(third.id);
     assert.deepEqual(await labelsIn(bookmarks), ["it's 100%", 'first']);
+  });
+
+  it('are listed by text, the newest first, up to a limit', async () => {
+    const { bookmarks } = await freshRecords();
+    await bookmarks.add(GITA_2_13, 'older');
+    await bookmarks.add(verseId(sectionIdOf('ramayana', 1, 1), 1), 'Ramayana');
+    await bookmarks.add(GITA_2_13 - 1, 'newer');
+    assert.deepEqual(await labelsIn(bookmarks), ['newer', 'older', 'Ramayana']);
+    assert.equal((await bookmarks.list(2)).length, 2);
   });
 
   it('refuse an empty or overlong label, and keep the old one', async () => {
