@@ -10,6 +10,7 @@ import SectionHead from './SectionHead.js';
 import SectionSteps from './SectionSteps.js';
 import { useReadingPosition } from './useReadingPosition.js';
 import WordSheet from './WordSheet.js';
+import WordSheetRehearsal from './WordSheetRehearsal.js';
 
 // Enough to fill the screen. The rest of the section follows once these are drawn.
 const PASSAGES_AT_FIRST = 4;
@@ -69,6 +70,7 @@ export default function SectionView({ ref, section, position, onGo }) {
           style={[styles.steps, { minHeight: height - SHORTEST_END }]}
         />
       </ScrollView>
+      {isWhole && passages[0].sanskrit && <WordSheetRehearsal verse={passages[0]} />}
       {sheet.word && (
         <WordSheet word={sheet.word} onMove={(word) => setSheet({ word })} onClose={closeSheet} />
       )}
