@@ -86,6 +86,10 @@ describe('the translations', () => {
     assert.ok(first.reduce((count, { notes }) => count + notes.size, 0) >= 200);
   });
 
+  it('begin each passage of the Ramayana with a sentence', () => {
+    for (const { place, text } of passages) assert.match(text, /^[«„‚]*\p{Lu}/u, place);
+  });
+
   it('repeat no passage, nor the opening or the end of one', () => {
     const placeOfText = new Map();
     for (const { place, text } of [...comments, ...passages]) {
