@@ -11,6 +11,7 @@ const headersOf = (isFaulty) => blocks.filter(isFaulty).map(({ header }) => head
 const CYRILLIC = /\p{Script=Cyrillic}/u;
 const ENGLISH = /\b(?:the|of|and|with|which|from|N\. of|ifc|esp)\b/;
 const WORKSHEET_MARK = /[{}]|\[cut\]|\(hint/;
+const VARIANT_LABEL = /отлож\. п\.|ср\. залог|\((?:грам|астр|астрол|филос|мат|муз|мед|вед)\.\)/;
 
 test('a block gives its headword, glosses and senses', () => {
   const [noun, verb] = parseVocabulary(
@@ -32,6 +33,10 @@ test('a block gives its headword, glosses and senses', () => {
 test('a stray line or an incomplete block is refused by name', () => {
   assert.throws(() => parseVocabulary('# ca | indecl | - | 99\nand', '01.txt'), /01.txt, line 2/);
   assert.throws(() => parseVocabulary('# ca | indecl | - | 99\nen: and', '01.txt'), /"ca .* lacks/);
+});
+
+test('the vocabulary has 3,000 blocks', () => {
+  assert.equal(blocks.length, 3000);
 });
 
 test('no headword comes twice', () => {
@@ -60,6 +65,11 @@ test('no sense is left untranslated', () => {
     headersOf(({ senses }) => senses.some(isUntranslated) || !CYRILLIC.test(senses.join())),
     [],
   );
+});
+
+test('senses use one form of each label', () => {
+  const hasVariant = ({ senses }) => senses.some((sense) => VARIANT_LABEL.test(sense));
+  assert.deepEqual(headersOf(hasVariant), []);
 });
 
 test('no long stretch is repeated', () => {
