@@ -24,7 +24,11 @@ export default function ParadigmTable({ table }) {
   });
   const isStacked = kind === 'stacked';
   const labelStyle = kind === 'beside' ? { width: LABEL_EMS * em } : styles.wholeLine;
-  const cellStyle = (column) => (isStacked ? styles.stackedCell : { flex: columns[column] });
+  const cellStyle = (column) => {
+    if (isStacked) return styles.stackedCell;
+    // Under a label that fills its line, a cell needs a width of its own to start the next line.
+    return kind === 'above' ? { width: `${columns[column]}%` } : { flex: columns[column] };
+  };
   const fixedLength = fixedPartOf(table).length;
 
   return (

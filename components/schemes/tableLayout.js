@@ -24,13 +24,17 @@ function gridOf(forms, start, { script, availableEms, labelEms }) {
   });
   const total = columns.reduce((sum, ems) => sum + ems);
   if (total > availableEms) return null;
-  return { kind: total + labelEms <= availableEms ? 'beside' : 'above', columns, start };
+  return {
+    kind: total + labelEms <= availableEms ? 'beside' : 'above',
+    columns: columns.map((ems) => Math.floor((1000 * ems) / total) / 10),
+    start,
+  };
 }
 
 /**
  * `kind` is 'beside' for a grid with each case's name in a first column, 'above' for the name over
- * its row, and 'stacked' for the three numbers one below another. `columns` are the grid's relative
- * widths. A long word keeps its grid by giving its `start` once, and in the cells only the rest.
+ * its row, and 'stacked' for the three numbers one below another. `columns` are the grid's widths
+ * in per cent. A long word keeps its grid by giving its `start` once, and in the cells only the rest.
  */
 export function tableLayout(table, room) {
   const start = SYLLABLES.exec(fixedPartOf(table))?.[0] ?? '';

@@ -25,6 +25,14 @@ describe('the declension reference, on a narrow phone', NEEDS_BROWSER, () => {
     const cells = await cellsOf(table);
     assert.equal(cells.length, 24);
     assert.deepEqual(cells.slice(0, 3), ['devaḥ', 'devau', 'devāḥ']);
+    const boxes = await Promise.all(
+      (await table.getByRole('cell').all()).map((cell) => cell.boundingBox()),
+    );
+    assert.ok(
+      boxes.every(({ height }) => height < 30),
+      'each form takes one line',
+    );
+    assert.equal(new Set(boxes.map(({ y }) => y)).size, 8);
     await byText(app.page, /The commonest declension/).waitFor();
   });
 
