@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFontFactor } from '../../state/settings.js';
 import { colors, radius, shared, space } from '../../theme.js';
 import AppText from './AppText.js';
 import Chip from './Chip.js';
@@ -6,6 +7,9 @@ import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 
 const CHEVRONS = { undefined: 'chevron-forward', false: 'chevron-down', true: 'chevron-up' };
+
+// In a window that is narrower than this for its font size, a title needs the icon's room.
+const ROOMY_WIDTH = 190;
 
 /**
  * A navy block with a title and figures in chips. `onPress` opens it, or unfolds it if `isExpanded`
@@ -22,10 +26,12 @@ export default function MenuBlock({
   testID,
 }) {
   const Head = onPress ? Touchable : View;
+  const { width, fontScale } = useWindowDimensions();
+  const isRoomy = width >= ROOMY_WIDTH * fontScale * useFontFactor();
   return (
     <View style={styles.block} testID={testID}>
       <Head style={styles.head} onPress={onPress} aria-expanded={isExpanded}>
-        {icon && <Icon name={icon} color={colors.white} />}
+        {icon && isRoomy && <Icon name={icon} color={colors.white} />}
         <View style={styles.words}>
           <View style={shared.shrink}>
             <AppText size="title" face="bold" color={colors.white}>

@@ -46,6 +46,9 @@ function Shares({ shares, currentId, onOpenEntry }) {
   const script = useScript();
   const percent = (share) =>
     `${share < 0.005 ? '<' : ''}${numberInScript(Math.max(1, Math.round(share * 100)), script)}%`;
+  const labelOf = (word) => wordLabel(word, script, word.pos === 'noun' ? undefined : []);
+  const needsMeaning = (word) =>
+    !labelOf(word) || shares.filter((other) => labelOf(other.word) === labelOf(word)).length > 1;
   return (
     <View aria-label={words.shares} style={shared.wrap}>
       {shares.map(({ word, share }, index) => (
@@ -53,7 +56,8 @@ function Shares({ shares, currentId, onOpenEntry }) {
           key={index}
           role="link"
           label={[
-            wordLabel(word, script, word.pos === 'noun' ? undefined : []) || glossOf(word).text,
+            labelOf(word),
+            needsMeaning(word) && glossOf(word).text.split(/[,;]/)[0],
             share > 0 && percent(share),
           ]
             .filter(Boolean)

@@ -70,6 +70,22 @@ describe('looking a word up, offline', NEEDS_BROWSER, () => {
     assert.equal(await byText(app.page, 'Check the spelling').count(), 1);
   });
 
+  test('scrolling reaches the last of 100 results, and a new search starts at the top', async () => {
+    const rows = await search(app.page, 'k');
+    for (let turn = 0; turn < 50 && (await rows.count()) < 100; turn++) {
+      await rows.last().scrollIntoViewIfNeeded();
+      await app.page.waitForTimeout(300);
+    }
+    assert.equal(await rows.count(), 100);
+    const texts = await (await search(app.page, 'deva')).allInnerTexts();
+    assert.deepEqual(
+      texts.filter((text) => !/^dev/.test(text)),
+      [],
+    );
+    await app.page.waitForTimeout(300);
+    assert.ok((await rows.first().boundingBox()).y > 0);
+  });
+
   test('a phrase opens in the Analyzer', async () => {
     await search(app.page, 'rāmo vanaṃ gacchati');
     await button(app.page, 'Open in the Analyzer').click();

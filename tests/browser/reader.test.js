@@ -117,6 +117,8 @@ describe('bookmarks', NEEDS_BROWSER, () => {
     await byText(page, 'A label needs 1 to 60 characters.').waitFor();
     assert.ok(await button(page, 'Save').isDisabled());
     await page.getByRole('textbox').fill("Karma's fruit");
+    // A tap outside must not discard what was typed.
+    await page.mouse.click(200, 100);
     await button(page, 'Save').click();
     await byText(page, "Karma's fruit").click();
     await assertAt(page, passage(page, '2.47'), 10);
@@ -153,6 +155,33 @@ describe('reading', NEEDS_BROWSER, () => {
     await button(page, 'Next word').click();
     await sheet().getByText('tava →').waitFor();
     await button(page, 'Close').click();
+  });
+
+  it('scrolls a long sheet, and closes one that is dragged down or tapped beside', async () => {
+    const { page } = app;
+    const open = async (name) => {
+      await button(page, name).click();
+      // Hovering while it rises would scroll the page to it.
+      await page.waitForTimeout(1500);
+      await sheet().getByRole('heading').hover();
+      return sheet().boundingBox();
+    };
+    await page.setViewportSize({ width: 390, height: 250 });
+    const { y } = await open('Go to a chapter');
+    await page.mouse.wheel(0, 500);
+    await page.waitForFunction(
+      (top) => document.querySelector('[data-testid=sheet]').getBoundingClientRect().y < top - 50,
+      y,
+    );
+    await page.mouse.click(200, 10);
+    await sheet().waitFor({ state: 'detached' });
+
+    await page.setViewportSize({ width: 390, height: 844 });
+    await open('Go to a chapter');
+    await page.mouse.down();
+    await page.mouse.move(200, 840, { steps: 10 });
+    await page.mouse.up();
+    await sheet().waitFor({ state: 'detached' });
   });
 
   it('steps to the next chapter and jumps to any', async () => {
