@@ -108,6 +108,7 @@ describe('the packs', NEEDS_SOURCES, () => {
     ['yogin', 'noun', /ascetic/, /devotee/, /аскет/, /^yogin \(von yoga\)/],
     ['sarva', 'pronoun', /\n1\. All/, /entire/, /весь/, /^sarva\n.*jeder/s],
     ['SarIra', 'noun', /body/, /body/, /^śarīra .*тело/s, /Leib/],
+    ['anaGa', 'adj', /Sinless/, /sinless/, /^anagha\nбезупречный/, /makellos/],
     ['kf', 'verb', /To do/, /make, do/, /делать/, /machen/],
     ['kF', 'verb', /scatter/, /scatter|pour/, /kirati/, /ausstreuen/],
     ['gam', 'verb', /To go/, /go, move/, /прийти/, /gehen/],

@@ -1,6 +1,6 @@
 // Böhtlingk-Roth's addenda repeat a headword to add to its article, or correct it.
+import { unique } from '../unique.js';
 import { packSense } from './entryWriter.js';
-import { unique } from './spelling.js';
 
 const HEADING = packSense([{ type: 'strong', text: 'Nachtrag' }]);
 

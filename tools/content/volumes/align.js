@@ -1,9 +1,10 @@
 // Gives each record of the volumes to its headwords, making a headword where the base has none.
 import { headwordId, shownGender } from '../lexicon/identity.js';
+import { unique } from '../unique.js';
 import { unpackSense } from './entryWriter.js';
 import { isGender } from './headwordIndex.js';
 import { keysOfNested } from './nestedWords.js';
-import { rootKeys, unique, weakStems } from './spelling.js';
+import { rootKeys, weakStems } from './spelling.js';
 
 const POINTER_LENGTH = 200;
 

@@ -1,5 +1,6 @@
 // Apte gives a noun in the nominative, whose ending tells its stem and gender.
-import { isKey, restatesEnd, unique, withClassNasals, withEnding } from './spelling.js';
+import { unique } from '../unique.js';
+import { isKey, restatesEnd, withClassNasals, withEnding } from './spelling.js';
 
 // ending, the stem's possible endings, the gender unless a label says otherwise
 const NOMINATIVES = [

@@ -1,7 +1,8 @@
 // What an entry of Böhtlingk-Roth says of its word: whether it is a verb, its keys, and its gloss.
+import { unique } from '../unique.js';
 import { shortGloss } from './entryWriter.js';
 import { decodeName, decodeProse, decodeSanskrit } from './letterCodes.js';
-import { rootKeys, unique, weakStems, withEnding } from './spelling.js';
+import { rootKeys, weakStems, withEnding } from './spelling.js';
 
 const OPENING_RUNS = 14;
 const RUNS_WITH_FORMS = 40;

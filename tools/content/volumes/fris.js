@@ -1,8 +1,9 @@
 // Reads Friš's glossary: a line of Sanskrit and grammar, then the meaning in three languages.
 import { keyToIast } from '../../../sanskrit/transliterate.js';
 import { createNameSplitter } from '../articles/abbreviations.js';
+import { unique } from '../unique.js';
 import { createEntryWriter, shortGloss } from './entryWriter.js';
-import { isKey, keyOfRomanised, unique, rootKeys, weakStems } from './spelling.js';
+import { isKey, keyOfRomanised, rootKeys, weakStems } from './spelling.js';
 
 const LABEL_CLASSES = new Map([
   ...['m', 'f', 'n'].map((gender) => [`${gender}.`, gender]),
@@ -39,7 +40,11 @@ const SUB_ENTRY = /^(?:-\p{L}+ \w\. abstr|pass|caus|desid)\.|^\p{L}+ṃ \p{L}+(?
 const ADJECTIVE = /^(?:не |[а-яё]+о )?[а-яё]+(?:[иыо]й|йся)(?![а-яё])|^(?:тот|котор)/;
 
 // "kāṃk-, kāṃc- v. kāṅk-, kāñc-" tells where to look in the printed book, and names no word.
-const SPELLING_GUIDE = /^\S+-[, ].*\bv\. \S+-/;
+const SPELLING_GUIDE = /^\S+-[, ].*\bv\. \S+-.*/;
+
+// The scan has run one such guide into the next word's record.
+const withKey = (heading, key) =>
+  heading.replace(SPELLING_GUIDE.test(heading) ? SPELLING_GUIDE : /[\p{L}\p{M}]+/u, keyToIast(key));
 
 /** `meant` is the right key, where the edition has mistyped it. */
 function readRecord({ key, meant, body }) {
@@ -50,7 +55,7 @@ function readRecord({ key, meant, body }) {
   );
   return {
     key: meant ?? key,
-    heading: meant ? heading.replace(/[\p{L}\p{M}]+/u, keyToIast(meant)) : heading,
+    heading: meant ? withKey(heading, meant) : heading,
     russian,
     english,
     isNested: Boolean(plus) || SUB_ENTRY.test(heading),

@@ -1,8 +1,9 @@
 // Reads a record of Macdonell's dictionary: a line of Devanagari keys, then unmarked, wrapped text.
 import { devanagariToKey } from '../../../sanskrit/transliterate.js';
+import { unique } from '../unique.js';
 import { createEntryWriter } from './entryWriter.js';
 import { createMacdonellMarker, LABEL_CLASSES } from './macdonellWords.js';
-import { isKey, keyOfRomanised, unique } from './spelling.js';
+import { isKey, keyOfRomanised } from './spelling.js';
 
 const WORD = String.raw`[\p{L}\p{M}‡-]+`;
 const LABEL = `(?:${[...LABEL_CLASSES.keys()].join('|').replaceAll('.', '\\.')})`;

@@ -1,7 +1,7 @@
 // Works out the keys of the compounds and prefixed verbs that a record gives only in part.
 import { join } from '../../../sanskrit/sandhi/join.js';
 import { pausaForms } from '../../../sanskrit/sandhi/pausa.js';
-import { unique } from './spelling.js';
+import { unique } from '../unique.js';
 
 // As the first member of a compound, a stem in -an or -in loses its n.
 const asFirstMember = (stem) => stem.replace(/(?<=[ai])n$/, '').replace(/^mahat$/, 'mahA');

@@ -1,13 +1,12 @@
 // How the volumes' spellings of a word relate to the base dictionary's. All text is SLP1.
 import { classNasalOf } from '../../../sanskrit/sandhi/pausa.js';
 import { iastToKey } from '../../../sanskrit/transliterate.js';
+import { unique } from '../unique.js';
 
 const VOWEL = 'aAiIuUfFxeEoO';
 const LAST_SYLLABLE = new RegExp(`[^${VOWEL}]*[${VOWEL}][^${VOWEL}]*$`);
 const GUNA = new RegExp(`ar(?=[^${VOWEL}]*$)`);
 const FIRST_CONSONANTS = new RegExp(`^[^${VOWEL}]*`);
-
-export const unique = (items) => [...new Set(items)];
 
 export const isKey = (text) => /^[a-zA-Z][a-zA-Z'~]*$/.test(text);
 
