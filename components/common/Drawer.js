@@ -10,7 +10,7 @@ const MOTION = { duration: MOTION_MS };
 const Background = ({ style }) => <View style={[style, shared.panel]} />;
 const Handle = () => <View style={styles.handle} />;
 
-/** Rises from the bottom, as tall as its content, and can be dragged away. */
+/** Rises from the bottom, as tall as its content, and can be dragged away by its handle. */
 export default function Drawer({ onClose, children }) {
   const { height } = useWindowDimensions();
   // On Android a modal is a window of its own, and needs its own root for gestures.
@@ -18,6 +18,8 @@ export default function Drawer({ onClose, children }) {
     <GestureHandlerRootView style={styles.column}>
       <BottomSheet
         enablePanDownToClose
+        // In a browser, a finger could otherwise not scroll the content.
+        enableContentPanningGesture={false}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
@@ -39,7 +41,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: 40,
     height: 4,
-    marginTop: space.gap,
+    marginVertical: space.gap,
     borderRadius: 2,
     backgroundColor: colors.quiet,
   },

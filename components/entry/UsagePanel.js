@@ -14,8 +14,8 @@ import UsageDetails from './UsageDetails.js';
 const words = strings.entry.usage;
 const BANDS = [100, 500, 1000, 3000, 10000];
 
-function bandOf({ count, rank }) {
-  if (!count) return words.notAttested;
+function bandOf({ rank }) {
+  if (!rank) return words.notAttested;
   const limit = BANDS.find((band) => rank <= band);
   return limit ? words.band(limit) : words.rare;
 }

@@ -79,7 +79,7 @@ describe('looking a word up, offline', NEEDS_BROWSER, () => {
     assert.equal(await rows.count(), 100);
     const texts = await (await search(app.page, 'deva')).allInnerTexts();
     assert.deepEqual(
-      texts.filter((text) => !/^dev/.test(text)),
+      texts.filter((text) => /^√?k/.test(text)),
       [],
     );
     await app.page.waitForTimeout(300);

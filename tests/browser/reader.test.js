@@ -5,6 +5,7 @@ import {
   addBookmark,
   continueReading,
   distanceFromTop,
+  dragFinger,
   libraryBlock,
   longPress,
   openBookmarks,
@@ -159,28 +160,21 @@ describe('reading', NEEDS_BROWSER, () => {
 
   it('scrolls a long sheet, and closes one that is dragged down or tapped beside', async () => {
     const { page } = app;
-    const open = async (name) => {
-      await button(page, name).click();
-      // Hovering while it rises would scroll the page to it.
+    const topOfSheet = async () => (await sheet().boundingBox()).y;
+    async function open() {
+      await button(page, 'Go to a chapter').click();
       await page.waitForTimeout(1500);
-      await sheet().getByRole('heading').hover();
-      return sheet().boundingBox();
-    };
+      return topOfSheet();
+    }
     await page.setViewportSize({ width: 390, height: 250 });
-    const { y } = await open('Go to a chapter');
-    await page.mouse.wheel(0, 500);
-    await page.waitForFunction(
-      (top) => document.querySelector('[data-testid=sheet]').getBoundingClientRect().y < top - 50,
-      y,
-    );
+    const top = await open();
+    await dragFinger(page, 230, 130);
+    assert.ok((await topOfSheet()) < top - 50);
     await page.mouse.click(200, 10);
     await sheet().waitFor({ state: 'detached' });
 
     await page.setViewportSize({ width: 390, height: 844 });
-    await open('Go to a chapter');
-    await page.mouse.down();
-    await page.mouse.move(200, 840, { steps: 10 });
-    await page.mouse.up();
+    await dragFinger(page, (await open()) - 12, 840);
     await sheet().waitFor({ state: 'detached' });
   });
 

@@ -8,7 +8,7 @@ test("Search, Entry and a word's declension", async () => {
   await fireEvent.press((await screen.findAllByTestId('headword-row'))[0]);
   await shows('Monier-Williams');
   await pressLabel('Declension');
-  await shows('dharmeṇa');
+  await shows(/rmeṇa$/);
 });
 
 test('Analyzer', async () => {

@@ -72,3 +72,17 @@ export async function longPress(page, target) {
   await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await devtools.detach();
 }
+
+/** Moves a finger up or down the middle of a phone's screen. */
+export async function dragFinger(page, fromY, toY) {
+  const devtools = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', { x: 200, y: fromY });
+  for (let step = 1; step <= 10; step++) {
+    await touch('touchMove', { x: 200, y: fromY + ((toY - fromY) * step) / 10 });
+  }
+  await page.waitForTimeout(200);
+  await touch('touchEnd');
+  await devtools.detach();
+}
