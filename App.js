@@ -2,7 +2,6 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -27,7 +26,7 @@ import SchemeScreen from './screens/SchemeScreen.js';
 import SearchScreen from './screens/SearchScreen.js';
 import SettingsScreen from './screens/SettingsScreen.js';
 import VolumesScreen from './screens/VolumesScreen.js';
-import { launch, useLaunch } from './state/launch.js';
+import { useLaunch } from './state/launch.js';
 import { useReducedMotion } from './state/motion.js';
 import { strings } from './strings/index.js';
 import { colors, shared } from './theme.js';
@@ -120,17 +119,12 @@ function Navigation() {
 }
 
 export default function App() {
-  const isReady = useLaunch((state) => state.stage === 'ready');
-
-  useEffect(() => {
-    launch();
-  }, []);
-
+  const stage = useLaunch((state) => state.stage);
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <StatusBar style="light" />
-        {isReady ? <Navigation /> : <LaunchScreen />}
+        {stage === 'ready' ? <Navigation /> : stage !== 'opening' && <LaunchScreen />}
         <Toast />
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -8,7 +8,7 @@ import { strings } from '../strings/index.js';
 
 const { common } = strings;
 
-/** What shows until the databases are open. */
+/** What shows when the databases do not open at once. */
 export default function LaunchScreen() {
   const { stage, error } = useLaunch();
   return (

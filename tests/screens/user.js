@@ -1,6 +1,7 @@
 // What a user does on a phone.
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App.js';
+import { launch } from '../../state/launch.js';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -11,6 +12,7 @@ export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
 export async function openTab(name) {
+  await launch();
   await render(<App />);
   await fireEvent.press(await screen.findByRole('tab', { name }));
 }
