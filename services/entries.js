@@ -13,6 +13,8 @@ const ENTRY = `
   LEFT JOIN usage USING (rank)
   WHERE headword.id = ?`;
 
+const NUMBERED_VERB = 'SELECT id FROM headword WHERE key = ? AND conjugation ->> 2 = ?';
+
 const EXPANSION = `
   SELECT expansion FROM json_each(?) AS asked
   JOIN abbreviation ON dictionary = ? AND kind IN ('abbreviation', 'citation') AND name = asked.value
@@ -80,11 +82,15 @@ export function createEntries({ content, volumes, headwords }) {
       return row?.expansion ?? null;
     },
 
-    /** The id of the headword that a link leads to, or null. A target '√gam' asks for a verb. */
+    /**
+     * The id of the headword that a link leads to, or null. A target '√gam' asks for a verb, and
+     * '√as2' for the verb of that number.
+     */
     async follow({ text, target = iastToKey(text) }) {
-      const wantsVerb = target.startsWith('√');
-      const words = await headwords.byKey(wantsVerb ? target.slice(1) : target);
-      const word = words.find(({ pos }) => wantsVerb && pos === 'verb') ?? words[0];
+      const [, verbSign, key, number] = target.match(/^(√?)(\D*)(.*)/);
+      if (number) return (await content.get(NUMBERED_VERB, [key, number]))?.id ?? null;
+      const words = await headwords.byKey(key);
+      const word = words.find(({ pos }) => verbSign && pos === 'verb') ?? words[0];
       return word?.id ?? null;
     },
   };

@@ -2,6 +2,9 @@ import { dictionaryIdsIn } from './dictionaries.js';
 import { createTableCache } from './tableCache.js';
 
 const BY_IDS = 'SELECT * FROM headword WHERE id IN (SELECT value FROM json_each(?))';
+const SUCCESSORS = `
+  SELECT former_id, headword.* FROM successor JOIN headword ON id = headword_id
+  WHERE former_id IN (SELECT value FROM json_each(?))`;
 const BY_KEY =
   'SELECT * FROM headword WHERE key = ? ORDER BY count DESC, frequency DESC, dictionaries & 1 DESC';
 
@@ -29,6 +32,9 @@ export function createHeadwords({ content, volumes }) {
     keyColumn: 'id',
     limit: 1000,
   });
+  const readSuccessors = createTableCache(content, SUCCESSORS, (row) => row, {
+    keyColumn: 'former_id',
+  });
 
   async function withGlosses(rows) {
     const untranslated = rows.filter((row) => row.gloss_ru === null).map(({ id }) => id);
@@ -38,11 +44,15 @@ export function createHeadwords({ content, volumes }) {
   }
 
   return {
-    /** Map of id to headword; unknown ids are left out. */
+    /** Map of id to headword. The id of a word that is gone gives its successor, or is left out. */
     async byIds(ids) {
       const known = await readRows(ids);
-      const rows = [...ids].map((id) => known.get(id)).filter(Boolean);
-      return new Map((await withGlosses(rows)).map((headword) => [headword.id, headword]));
+      const gone = [...ids].filter((id) => id && !known.get(id));
+      const successors = gone.length > 0 ? await readSuccessors(gone) : known;
+      const rowOf = (id) => known.get(id) ?? successors.get(id);
+      const found = [...ids].filter(rowOf);
+      const headwords = await withGlosses(found.map(rowOf));
+      return new Map(found.map((id, index) => [id, headwords[index]]));
     },
 
     /** The words of one spelling, the commonest first. */

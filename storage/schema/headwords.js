@@ -1,6 +1,8 @@
 // `key` is SLP1; IAST and Devanagari derive from it, and the declension scheme from key and gender.
 // `dictionaries` is a bit mask (services/dictionaries.js). A verb's `conjugation` is the JSON of
-// [classes, voices]. `text_id` is the row of its article, if the base volume has one.
+// [classes, voices], then the dictionary's number for one that is set apart from a commoner verb of
+// its spelling. `text_id` is the row of its article, if the base volume has one.
+// `successor` leads from the id of a headword that is gone to the word that it stood for.
 export const HEADWORD_SCHEMA = `
   CREATE TABLE headword (
     id INTEGER PRIMARY KEY,
@@ -19,6 +21,7 @@ export const HEADWORD_SCHEMA = `
     text_id INTEGER
   );
   CREATE INDEX headword_by_key ON headword (key);
+  CREATE TABLE successor (former_id INTEGER PRIMARY KEY, headword_id INTEGER NOT NULL);
 `;
 
 // For attested headwords, by rank. `forms` is the JSON of [form, features id, count] lists, and

@@ -47,7 +47,11 @@ describe('the verbs of the dictionary', NEEDS_SOURCES, () => {
   let ids;
   before(async () => {
     const { headwords } = await stageResult('headwords');
-    ids = new Map(headwords.filter(({ pos }) => pos === 'verb').map(({ key, id }) => [key, id]));
+    ids = new Map(
+      headwords
+        .filter(({ pos, homonym }) => pos === 'verb' && !homonym)
+        .map(({ key, id }) => [key, id]),
+    );
     verbs = await stageResult('verbs');
   });
   const read = (verb, form) => readingsOf(verbs, ids.get(iastToKey(verb)), form);

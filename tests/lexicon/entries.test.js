@@ -107,7 +107,7 @@ describe('entries', NEEDS_SOURCES, () => {
       const senses = unpackArticle(body ?? '').flatMap((section) => section.senses);
       const lines = [gloss, ...senses.map(senseText)];
       const isDead = ({ type, target }) =>
-        type === 'link' && target && !keys.has(target.replace('√', ''));
+        type === 'link' && target && !keys.has(target.replace(/√|\d/g, ''));
       const fault = lines.find((line) => !line || leftover.test(line) || strayMark.test(line));
       if (senses.length === 0 || fault !== undefined || senses.flat().some(isDead))
         faults.push(`${key}: ${fault}`);

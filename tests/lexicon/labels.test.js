@@ -70,8 +70,35 @@ describe('labels and counts', NEEDS_SOURCES, () => {
     });
   }
 
-  test('the root as holds both verbs, the common one first', async () => {
-    assert.match(await textOf(await wordOf('as', 'root')), /to be, live[^]*to throw/);
+  for (const [iast, label, meaning] of [
+    ['saṃtrāsa', 'm', /terror/],
+    ['cikitsaka', 'm', /a physician/],
+    ['hāsya', 'n', /laughter/],
+    ['nāsatya', 'm', /Aśvins/],
+    ['dṛś', 'adj', /seeing, viewing/],
+    ['īśa', 'm', /a ruler, master, lord/],
+    ['sākṣin', 'm', /eye-witness/],
+    ['vatsatarī', 'f', /heifer/],
+    ['kadalī', 'f', /plantain/],
+    ['kamala', 'n', /a lotus/],
+    ['aśani', 'f', /thunderbolt/],
+    ['sphya', 'm', /implement used in sacrifices/],
+  ]) {
+    test(`${iast} is counted as ${label}, with its meaning, whatever the edition prints`, async () => {
+      const word = await wordOf(iast, label);
+      assert.ok(word.count > 20);
+      assert.match(await textOf(word), meaning);
+    });
+  }
+
+  test('a variant spelling of a long noun is counted under the dictionary’s', async () => {
+    assert.ok((await wordOf('yajñāyajñiya', 'n')).count > 100);
+  });
+
+  test("a pointer's row leads with the meaning, and leaves out a citation's stub", async () => {
+    assert.match((await wordsSpelt('tredhā'))[0].gloss.en, /^in 3 ways.* \(= tridhā\)$/);
+    assert.match((await wordsSpelt('prasabham'))[0].gloss.en, /^forcibly/);
+    assert.doesNotMatch((await wordsSpelt('avācya'))[0].gloss.en, /Comm/);
   });
 
   test('a word nested in another entry is a headword', async () => {

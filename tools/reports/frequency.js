@@ -35,11 +35,16 @@ function* nounsOutsideCompounds() {
 // Noise is a word whose gender the corpus itself gives its lemma in under a tenth of its uses.
 function genderFigures() {
   const lemmas = new Map(corpusLemmas(corpus).map((lemma) => [lemma.id, lemma]));
+  const typeOf = new Map(
+    corpus.types.map((type, at) => [`${type.lemmaId} ${genderOfType(type)}`, at]),
+  );
   const figures = { all: 0, right: 0, noise: 0, unjoined: 0, adjective: 0 };
   for (const word of nounsOutsideCompounds()) {
     const gender = genderOfType(word);
     const lemma = lemmas.get(word.lemmaId);
-    const key = byId.get(lemmaHeadwordOfType[lemma?.types[0]])?.key ?? iastToKey(word.lemma);
+    // A lemma's feminines may count under a stem of their own: kadalī for kadala.
+    const type = typeOf.get(`${word.lemmaId} ${gender}`) ?? lemma?.types[0];
+    const key = byId.get(lemmaHeadwordOfType[type])?.key ?? iastToKey(word.lemma);
     const words = byKey.get(key) ?? [];
     const uses = commonestFirst(lemma?.genders ?? []).reduce((sum, [, count]) => sum + count, 0);
     figures.all++;

@@ -27,7 +27,7 @@ const MIDDLE_ENDINGS = {
   '3du': /([eE]|(?<!y)[Ae]tAm|[eI]yAtAm|yetAm)$/,
   '3pl': /([eE]|ta|tAm|ran)$/,
 };
-const PERFECT_ENDING = /((?<!^a.*[tn])a|[AeO]|u[Hsr])$/;
+const PERFECT_ENDING = /((?<!^a.*[tn]|[an]t)a|[AeO]|u[Hsr])$/;
 const MIDDLE_PARTICIPLE =
   /(A[nR]|^AsIn)([aAeO][mHnt]?|EH|e[nR]a|asya|ezu|[eA]By[aA][Hm]|[aA][ynRsB]\w*)$/;
 const ACTIVE_PAST_PARTICIPLE = /[tnDQwR]av(An|a[nt]\w*|ad\w*)$/;

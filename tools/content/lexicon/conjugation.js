@@ -47,6 +47,7 @@ function usualForms({ key, lemmas, verb }, types) {
 
 function classOf(stem, stated, listed) {
   const fitting = STEM_SHAPES.filter(([, shape]) => shape.test(stem)).map(([number]) => number);
+  if (stated.length === 0) return fitting.find((number) => listed.includes(number)) ?? fitting[0];
   if (stem.endsWith('a'))
     return [...stated, ...listed].find(
       (number) =>

@@ -22,6 +22,27 @@ export function readLabelCorrections() {
   };
 }
 
+/** A word as the tables name it: in IAST, with its label or -. */
+export const wordOf = (iast, label) => ({
+  key: iastToKey(iast),
+  ...(label !== '-' && parseLabel(label)),
+});
+
+/** As { current, released }, each a word's key and label. */
+export const readReleasedLabels = () =>
+  readTable('released.tsv').map(({ word, label, released }) => ({
+    current: wordOf(word, label),
+    released: wordOf(word, released),
+  }));
+
+/** As { key, homonym ('' for the main verb of that key), lemmaIds }. */
+export const readVerbHomonyms = () =>
+  readTable('verbs.tsv').map(({ verb, homonym, lemmas }) => ({
+    key: iastToKey(verb),
+    homonym: homonym.replace('-', ''),
+    lemmaIds: lemmas.split(' ').map(Number),
+  }));
+
 /** Map of 'lemma pos' to the headword's { key, pos?, genders? }, or to null where there is none. */
 export const readLemmaExceptions = () =>
   new Map(

@@ -57,5 +57,7 @@ export function toHeadword(word, records) {
     ...(members.length > 1 && members.at(-1) && { members }),
     ...(feminine !== key && { feminine }),
     ...(verb && { verb }),
+    ...(word.homonym && { homonym: word.homonym }),
+    ...(word.isPointer && { isPointer: true }),
   };
 }

@@ -1,13 +1,16 @@
 // A headword's id comes from what the word is, so that a favourite survives any rebuild.
 import { hash } from 'node:crypto';
 
-/** Only a noun's gender tells words apart, and it is the first gender that the dictionary gives. */
-export const headwordIdentity = ({ key, pos, genders = [] }) =>
-  [key, pos ?? '', pos === 'noun' ? (genders[0] ?? '') : ''].join('|');
+/**
+ * Nouns are told apart by the first gender that the dictionary gives, and a verb that is set apart
+ * from its commoner namesake by the dictionary's number for it.
+ */
+export const headwordIdentity = ({ key, pos, genders = [], homonym = '' }) =>
+  [key, pos ?? '', pos === 'noun' ? (genders[0] ?? '') : homonym].join('|');
 
 /** 47 bits: a safe integer that SQLite stores in six bytes. */
 export const headwordId = (word) =>
-  Math.floor(hash('sha256', headwordIdentity(word), 'buffer').readUIntBE(0, 6) / 2);
+  word.id ?? Math.floor(hash('sha256', headwordIdentity(word), 'buffer').readUIntBE(0, 6) / 2);
 
 /** The gender that a row shows, given a noun's or numeral's genders with the usual one first. */
 export function shownGender({ pos, genders }) {

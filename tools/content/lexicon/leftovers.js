@@ -1,5 +1,6 @@
 // Joins the corpus lemmas that the base dictionary lacks to the words that only a volume has.
 import { readLemmaExceptions } from './corrections.js';
+import { withFemininesApart } from './feminineLemmas.js';
 import { shownGender } from './identity.js';
 import { createJoin } from './join.js';
 import { commonestFirst, corpusLemmas } from './lemmas.js';
@@ -7,7 +8,7 @@ import { commonestFirst, corpusLemmas } from './lemmas.js';
 /** Yields [type index, headword id]. A word that its volume leaves unlabelled takes the lemma's label. */
 export function* joinLeftovers(corpus, lemmaHeadwordOfType, extraHeadwords) {
   const wordOfLemma = createJoin(extraHeadwords, readLemmaExceptions());
-  const leftovers = corpusLemmas(corpus)
+  const leftovers = withFemininesApart(corpusLemmas(corpus), corpus)
     .filter(({ types }) => !lemmaHeadwordOfType[types[0]])
     .sort((first, second) => second.count - first.count);
   for (const lemma of leftovers) {

@@ -10,6 +10,14 @@ export const looseSpelling = (key) =>
     .replace(/[Szs](?=[SzskKpP])/g, 'H')
     .replace(/b/g, 'v');
 
+/** Looser still: one spelling for the variants that scribes and editions make of a long noun. */
+export const variantSpelling = (key) =>
+  looseSpelling(key.replace(/R/g, 'n').replace(/[Sz]/g, 's'))
+    .replace(/[IU]/g, (vowel) => vowel.toLowerCase())
+    .replace(/ri/g, 'f')
+    .replace(/(?<=as)O$/, '')
+    .replace(/O$/, 'a');
+
 const NOMINAL_RULES = [
   [/ant$/, 'at'],
   [/aYc$/, 'ac'],

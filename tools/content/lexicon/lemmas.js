@@ -12,7 +12,7 @@ export const addCount = (counts, name, count) => counts.set(name, (counts.get(na
 export const commonestFirst = (counts) => [...counts].sort((a, b) => b[1] - a[1]);
 
 // At the end of a compound a noun takes the gender of what the compound describes.
-function countsOutsideCompounds({ types, words }) {
+export function countsOutsideCompounds({ types, words }) {
   const isMember = types.map(({ features }) => features.includes('Case=Cpd'));
   const counts = new Int32Array(types.length);
   for (let index = 0; index < words.length; index++) {
@@ -30,24 +30,27 @@ export function createGenderLookup(lemmas) {
   return (key) => genders.get(key);
 }
 
+export function lemmaOf(indexes, types, freeCounts) {
+  const [tags, free, all] = [new Map(), new Map(), new Map()];
+  let count = 0;
+  for (const index of indexes) {
+    const type = types[index];
+    const gender = genderOfType(type);
+    count += type.count;
+    addCount(tags, posOf(type), type.count);
+    if (gender) addCount(all, gender, type.count);
+    if (gender && freeCounts[index] > 0) addCount(free, gender, freeCounts[index]);
+  }
+  const [[pos]] = commonestFirst(tags);
+  const { lemmaId: id, lemma } = types[indexes[0]];
+  const genders = free.size > 0 ? free : all;
+  return { id, key: repaired(lemma), pos, count, genders, types: indexes };
+}
+
 /** As { id, key, pos, count, genders (Map of gender to count), types (indexes) }. */
 export function corpusLemmas(corpus) {
   const { types } = corpus;
   const freeCounts = countsOutsideCompounds(corpus);
   const indexesOf = Map.groupBy(types.keys(), (index) => types[index].lemmaId);
-  return Array.from(indexesOf, ([id, indexes]) => {
-    const [tags, free, all] = [new Map(), new Map(), new Map()];
-    let count = 0;
-    for (const index of indexes) {
-      const type = types[index];
-      const gender = genderOfType(type);
-      count += type.count;
-      addCount(tags, posOf(type), type.count);
-      if (gender) addCount(all, gender, type.count);
-      if (gender && freeCounts[index] > 0) addCount(free, gender, freeCounts[index]);
-    }
-    const [[pos]] = commonestFirst(tags);
-    const genders = free.size > 0 ? free : all;
-    return { id, key: repaired(types[indexes[0]].lemma), pos, count, genders, types: indexes };
-  });
+  return Array.from(indexesOf.values(), (indexes) => lemmaOf(indexes, types, freeCounts));
 }

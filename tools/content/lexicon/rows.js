@@ -8,6 +8,7 @@ const deservesRow = (word) =>
   word.pos !== null &&
   (word.count >= (word.isPointer ? USES_FOR_A_POINTER_ROW : USES_FOR_A_ROW) ||
     !word.isMinor ||
+    word.keepsRow ||
     (word.isRoot && !word.isPointer));
 
 function hostOf(word, rows) {

@@ -1,7 +1,8 @@
 // Gathers the dictionary's senses into words: one for each key, part of speech and noun gender.
 //
 // A word is { key, pos, genders, isRoot, senses, weight, isMinor, isPointer }, and a sense
-// { record, paragraph, hasFalseLabel }: indexes into the records and their paragraphs.
+// { record, paragraph, hasFalseLabel, weight, isListed }, with indexes into the records and their
+// paragraphs; `isListed` if only word lists vouch for it.
 import { labelSenses, parseLabel } from '../monierWilliams/labels.js';
 import { hasMeaning, isFromWordLists, outsideParentheses } from '../monierWilliams/paragraph.js';
 import { pointerTarget } from '../monierWilliams/references.js';
@@ -47,7 +48,7 @@ function gatherWords(records, context) {
       isListed = isFromWordLists(text, isListed);
       const isMeaningful = hasMeaning(text);
       const weight = isMeaningful ? Math.sqrt(text.length) * (isListed ? WORD_LIST_WEIGHT : 1) : 0;
-      word.senses.push({ record: recordIndex, paragraph, hasFalseLabel, weight });
+      word.senses.push({ record: recordIndex, paragraph, hasFalseLabel, weight, isListed });
       word.weight += weight;
       word.isRoot ||= Boolean(label.isRoot);
       word.isPointer &&= !isMeaningful;
@@ -58,6 +59,18 @@ function gatherWords(records, context) {
   });
   return [...words.values()];
 }
+
+export const textOf = ({ record, paragraph }, records) => records[record].paragraphs[paragraph];
+
+/** A word that is made of some of another's senses. */
+export const wordFrom = (label, senses) => ({
+  isRoot: false,
+  ...label,
+  senses: [...senses],
+  weight: senses.reduce((sum, { weight }) => sum + weight, 0),
+  isMinor: senses.every(({ weight, isListed }) => !weight || isListed),
+  isPointer: senses.every(({ weight }) => !weight),
+});
 
 const byWeight = (first, second) => second.weight - first.weight;
 

@@ -21,16 +21,17 @@ const PAGE_POINTER =
   /^(?:⟦[^⟧]*⟧|[ ,]|&c\.?)*see (?:(?:pp?|cols?)\.|(?:under )?√? ?⟦[^⟧]*⟧(?= , (?:p|col)\.)|and|above|below|s\.v\.|[\d ,.])+$|similarly prefixed/;
 const SYNONYM = /= ⟦/;
 const IDEM = /(?<!(?:fr\.|of|√) )\bid\./;
-const ADVERB = /⟦([^⟧]+)⟧(?: \))?(?: or ⟦[^⟧]+⟧)?(?: ,)? ind\.((?:[^();]|\([^()]*\))+)/g;
+const ADVERB =
+  /⟦([^⟧]+)⟧(?: \))?(?: or ⟦[^⟧]+⟧)?(?: ,)? ind\.(?:(?<== \( ⟦[^⟧]+⟧ ind\.) \))?((?:[^();]|\([^()]*\))+)/g;
 const NEIGHBOUR = /(?<=(?:=|\bsee|\bfor|\bfr\.|\bcf\.) )(?:next\b(?! [a-z])|prec\.)/g;
 const NAME = /\bN\. of/;
 const SHARING_REACH = 12;
 
 const isOnlyLabel = (text) => ONLY_LABEL.test(withoutCitations(outsideParentheses(text)));
 
-/** `sections` are those of the lexicon stage; `names` and `isHeadword` go to spans.js. */
-export function createArticleWriter({ records, names, isHeadword }) {
-  const writeLine = createLineWriter({ names, isHeadword });
+/** `sections` are those of the lexicon stage; the other options go to spans.js. */
+export function createArticleWriter({ records, names, isHeadword, isSetApart }) {
+  const writeLine = createLineWriter({ names, isHeadword, isSetApart });
 
   // The book lists "A m., B m. a plant": A's meaning is in the next record that has one.
   function sharedMeaning(index) {

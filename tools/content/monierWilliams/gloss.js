@@ -64,7 +64,7 @@ function meaningIn(paragraph, isVerb) {
       clause
         .replace(LEADING_APPARATUS, '')
         .replace(
-          /(?:(?<![.\w])(?:cf\.|g\.|Comm\. on$|see(?= (?:[⟦√\d]|under|above|below|p\.|col\.)))|, =).*/,
+          /(?:(?<![.\w])(?:cf\.|g\.|Comm\. on[ ,]*$|see(?= (?:[⟦√\d]|under|above|below|p\.|col\.)))|, =).*/,
           '',
         )
         .replace(SANSKRIT, (_, sanskrit) => withoutAccents(sanskrit))

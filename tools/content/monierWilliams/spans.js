@@ -11,15 +11,18 @@ const PIECE = new RegExp(
 );
 const LEADS_TO_LINK = /(?:\b(?:[Ss]ee|under|for|of|written|to)|cf\.|fr\.|=|√)(?: ?\d\.?)? ?$/;
 const CONTINUES_LIST = /^ ?(?:,|and|or|&)?(?: \d\.)? ?$/;
-const AFTER_ROOT_SIGN = /√(?: ?\d\.?)? ?$/;
+const AFTER_ROOT_SIGN = /√(?: ?(\d)\.?)? ?$/;
 const GRAMMAR = new Set(
   'm. f. n. mf. mn. fn. nf. nm. mfn. ind. sg. du. pl. cl. P. Ā. Nom. Caus. Desid. Intens. Pass.'.split(
     ' ',
   ),
 );
 
-/** `names` are the abbreviations that can be explained; `isHeadword` tells which keys can be linked. */
-export function createLineWriter({ names, isHeadword }) {
+/**
+ * `names` are the abbreviations that can be explained; `isHeadword` tells which keys can be linked,
+ * and `isSetApart(key, number)` whether the verb of that number has a headword of its own.
+ */
+export function createLineWriter({ names, isHeadword, isSetApart = () => false }) {
   const splitNames = createNameSplitter(new Set([...names, ...GRAMMAR]));
 
   function addProse(writer, prose) {
@@ -53,7 +56,9 @@ export function createLineWriter({ names, isHeadword }) {
             (found) => (isRoot || found !== ownKey) && isHeadword(found),
           );
         type = key && key !== ownKey ? 'link' : 'sanskrit';
-        const target = type === 'link' && (isRoot ? `√${key}` : key);
+        const number = before.match(AFTER_ROOT_SIGN)?.[1];
+        const verb = `√${key}${isSetApart(key, number) ? number : ''}`;
+        const target = type === 'link' && (isRoot ? verb : key);
         const text = sanskrit.replace(/√ /g, '√');
         writer.add(type, text, target && target !== iastToKey(text) ? target : undefined);
       } else if (label) writer.add('grammar', label);

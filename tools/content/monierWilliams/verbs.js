@@ -1,4 +1,5 @@
 // What a verb's article says of its conjugation.
+import { unique } from '../unique.js';
 import { printedToKey, withoutAccents } from './paragraph.js';
 import { preverbsAndRoot } from './preverbs.js';
 
@@ -6,8 +7,6 @@ const DERIVED = /(?<!\b(?:as|of|=|the) )(?=\b(?:Caus|Desid|Intens)\.|(?<=[:;] )P
 const THIRD_SINGULAR = /⟦-?([^⟧ °]+t[ie])⟧/g;
 const OTHER_TENSE = /\b(?:fut|aor|pf|perf|Subj|pl)\./;
 const VOICES = { active: /[ (]P\.|ti⟧/, middle: /[ (]Ā\.|t[eé]⟧/ };
-
-const unique = (values) => [...new Set(values)];
 
 function stemsIn(text) {
   const clauses = text.split(/[;():]/).filter((clause) => !OTHER_TENSE.test(clause));

@@ -24,7 +24,7 @@ function rowGloss(headword, headwordsByKey, articles) {
   const targets = headwordsByKey.get(pointsTo) ?? [];
   const target = targets.find(({ pos }) => pos === headword.pos) ?? targets[0];
   const borrowed = target && articles.get(target.id).gloss;
-  if (borrowed) return shorten(`= ${keyToIast(pointsTo)}: ${borrowed}`);
+  if (borrowed) return `${shorten(borrowed)} (= ${keyToIast(pointsTo)})`;
   return gloss || (pointsTo ? `= ${keyToIast(pointsTo)}` : shorten(opening));
 }
 
@@ -38,6 +38,8 @@ export function run({ source, resultOf, tables }) {
     records,
     names: [...abbreviation.keys()].filter((name) => name.endsWith('.')),
     isHeadword: (key) => headwordsByKey.has(key),
+    isSetApart: (key, number) =>
+      number && headwordsByKey.get(key)?.some(({ homonym }) => homonym === number),
   });
   const [articles, bodies, works] = [new Map(), new Map(), new Set()];
   headwords.forEach((headword, index) => {

@@ -2,10 +2,11 @@
 import { packArticle } from '../../../services/articleFormat.js';
 import { ARTICLE_SCHEMA } from '../../../storage/schema/articles.js';
 import { HEADWORD_SCHEMA } from '../../../storage/schema/headwords.js';
+import { successorRows } from '../lexicon/successors.js';
 import { readVocabulary } from '../vocabulary/readVocabulary.js';
 
 export const needs = ['headwords', 'articles'];
-export const files = ['vocabulary'];
+export const files = ['vocabulary', 'successors.tsv'];
 
 // Starter content has no dictionary, so its article is the vocabulary's English.
 const starterBody = ({ en }) =>
@@ -34,11 +35,14 @@ export function run({ resultOf, tables }) {
     dictionaries: headword.dictionaries,
     gloss: vocabulary.get(id)?.en ?? articles?.glosses.get(id) ?? gloss ?? '',
     gloss_ru: vocabulary.get(id)?.ru,
-    conjugation: verb ? JSON.stringify([verb.classes, verb.voices]) : null,
+    conjugation: verb
+      ? JSON.stringify([verb.classes, verb.voices, ...(headword.homonym ?? '')])
+      : null,
     text_id: textIds.get(id),
   });
   tables.create(HEADWORD_SCHEMA);
   tables.insert('headword', headwords.map(headwordRow));
+  tables.insert('successor', articles ? successorRows(headwords) : []);
 
   const textRow = ({ id }) => {
     const block = vocabulary.get(id);

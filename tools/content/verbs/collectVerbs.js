@@ -1,6 +1,7 @@
 // Files every verb headword under its root, with all that is needed to conjugate it.
 import { DERIVATIONS } from '../../../sanskrit/features.js';
 import { decompose } from './decompose.js';
+import { shareOf } from './namesakes.js';
 import { principalParts, tablesByKey } from './principalParts.js';
 
 /** A prefixed verb takes over its root's derived stems only where there is a sign that it has them. */
@@ -14,7 +15,20 @@ function derivationsOf({ count, verb }, preverbs) {
 
 /** With no tables, a prefixed verb speaks for a root that is not itself a headword. */
 const simpleVerbOf = (family, tables) =>
-  family.find(({ preverbs }) => preverbs.length === 0) ?? (tables.size === 0 ? family[0] : null);
+  family.find(({ preverbs, headword }) => preverbs.length === 0 && !headword.homonym) ??
+  (tables.size === 0 ? family[0] : null);
+
+const simpleVerbsOf = (family) =>
+  family.filter(({ preverbs }) => preverbs.length === 0).map(({ headword }) => headword);
+
+/** What the dictionary says of the simple verb, with the present systems of its namesakes. */
+function ownOf(family, tables) {
+  const main = simpleVerbOf(family, tables)?.headword.verb;
+  const namesakes = simpleVerbsOf(family).filter(({ homonym }) => homonym);
+  const all = (field) =>
+    [main, ...namesakes.map(({ verb }) => verb)].flatMap((verb) => verb[field] ?? []);
+  return main && { ...main, classes: all('classes'), presentStems: all('presentStems') };
+}
 
 export function collectVerbs(headwords, tables) {
   const verbs = headwords.filter(({ pos }) => pos === 'verb');
@@ -22,7 +36,9 @@ export function collectVerbs(headwords, tables) {
   const tabled = tablesByKey(tables, rootKeys);
   const weights = new Map([
     ...[...tabled.keys()].map((key) => [key, 0]),
-    ...verbs.filter(({ isRoot }) => isRoot).map(({ key, count }) => [key, count ?? 0]),
+    ...verbs
+      .filter(({ isRoot, homonym }) => isRoot && !homonym)
+      .map(({ key, count }) => [key, count ?? 0]),
   ]);
 
   const decomposed = verbs.flatMap((headword) =>
@@ -33,7 +49,7 @@ export function collectVerbs(headwords, tables) {
     ([root, family]) => ({
       ...principalParts(root, {
         tabled: tabled.get(root),
-        own: simpleVerbOf(family, tables)?.headword.verb ?? undefined,
+        own: ownOf(family, tables),
         verbs: family.map(({ headword }) => headword.verb).filter(Boolean),
         isAttested: family.some(({ headword }) => headword.count > 0),
       }),
@@ -42,6 +58,7 @@ export function collectVerbs(headwords, tables) {
         preverbs,
         traits,
         derivations: derivationsOf(headword, preverbs),
+        share: preverbs.length === 0 ? shareOf(headword, simpleVerbsOf(family)) : {},
       })),
     }),
   );

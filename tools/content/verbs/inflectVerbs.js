@@ -10,6 +10,7 @@ import {
   regularVerb,
 } from '../../../sanskrit/conjugation/thematic.js';
 import { VOICES } from '../../../sanskrit/features.js';
+import { isInShare } from './namesakes.js';
 
 const BOTH_VOICES = VOICES.filter((voice) => voice !== 'passive');
 
@@ -80,11 +81,17 @@ function distinct(inflections, intern) {
   return [...seen.values()].flatMap((spellings) => [...spellings.values()]);
 }
 
-function inflectVerb({ headwordId, preverbs, traits, derivations }, inflections, declension) {
+function inflectVerb(
+  { headwordId, preverbs, traits, derivations, share },
+  inflections,
+  declension,
+) {
   const isPrefixed = preverbs.length > 0;
   const join = isPrefixed ? preverbJoiner(preverbs, traits) : (form) => [form];
   const [forms, participles] = [[], []];
-  for (const { form, stem, features, needsPreverb, participle } of inflections) {
+  for (const inflection of inflections) {
+    const { form, stem, features, needsPreverb, participle } = inflection;
+    if (!isInShare(share, inflection)) continue;
     if (features.derivation && !derivations.includes(features.derivation)) continue;
     if (needsPreverb === !isPrefixed) continue;
     for (const key of join(form ?? stem)) {

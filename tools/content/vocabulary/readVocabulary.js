@@ -11,14 +11,15 @@ const FOLDER = path.join(CONTENT_DIR, 'vocabulary');
 const listOf = (field = '-') => (field === '-' ? [] : field.split(' '));
 
 function parseHeader(header) {
-  const [iast, kind, genderField, frequency, classes, voices, stems, parts] = header.split(' | ');
+  const [name, kind, genderField, frequency, classes, voices, stems, parts] = header.split(' | ');
+  const [iast, homonym] = name.split(' ');
   const key = iastToKey(iast);
   const pos = kind === 'root' ? 'verb' : kind;
   const listed = listOf(genderField).map((gender) => gender[0]);
   const usual = listOf(genderField).filter((gender) => gender.endsWith('*'));
   const genders = [...new Set([...usual.map((gender) => gender[0]), ...listed])];
   const headword = {
-    id: headwordId({ key, pos, genders: listed }),
+    id: headwordId({ key, pos, genders: listed, homonym }),
     key,
     pos,
     gender: shownGender({ pos, genders }),
@@ -38,7 +39,7 @@ function parseHeader(header) {
     root,
     presentStems,
   };
-  return { ...headword, verb };
+  return { ...headword, verb, ...(homonym && { homonym }) };
 }
 
 /** Blocks as { header, headword, en, ru, senses, isAbridged }. */
