@@ -1,5 +1,6 @@
-import { memo, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
+import { useAfterPaint } from '../../state/useAfterPaint.js';
 import { strings } from '../../strings/index.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
@@ -19,7 +20,7 @@ function SearchResults({ answer, onOpen, onAnalyze, onShowVolumes }) {
   const page = useRef(null);
   const screenful = Math.ceil(useWindowDimensions().height / LEAST_ROW_HEIGHT);
   const [scrolled, setScrolled] = useState({});
-  const drawn = useDeferredValue(answer, null);
+  const drawn = useAfterPaint(answer);
   const count = Math.min(results.length, scrolled.answer === drawn ? scrolled.count : screenful);
   const rows = [
     ...results.slice(0, FIRST_ROWS),
