@@ -1,4 +1,4 @@
-import { Activity, useCallback } from 'react';
+import { Activity, memo, useCallback } from 'react';
 import { services } from '../../state/services.js';
 import { useLoaded } from '../../state/useLoaded.js';
 import TokenAnalysis from '../analysis/TokenAnalysis.js';
@@ -11,7 +11,7 @@ const DELAY_MS = 400;
  * Analyses a verse's first word and renders it out of sight, so that the first long press does not
  * wait for the analyzer's and the sheet's code to load.
  */
-export default function WordSheetRehearsal({ verse: { id, sanskrit } }) {
+function WordSheetRehearsal({ verse: { id, sanskrit } }) {
   const analyze = useCallback(
     () => services.texts.analyzeWord({ text: sanskrit, start: 0, verseId: id }),
     [id, sanskrit],
@@ -26,3 +26,5 @@ export default function WordSheetRehearsal({ verse: { id, sanskrit } }) {
     </Activity>
   );
 }
+
+export default memo(WordSheetRehearsal);

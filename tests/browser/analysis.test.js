@@ -28,6 +28,12 @@ describe('analysing a phrase, offline', NEEDS_BROWSER, () => {
     );
   });
 
+  test('a lemma that no dictionary has is shown, with no link', async () => {
+    const segment = (await analyze(app.page, 'amṛtatvāya')).last();
+    assert.match(await segment.innerText(), /^tvāya → tva\s[^]*dative/);
+    assert.equal(await segment.getByTestId('lemma').isDisabled(), true);
+  });
+
   test('another split can be chosen', async () => {
     const segments = await analyze(app.page, 'nāsam');
     await app.page.getByRole('radio', { name: 'na + āsam' }).click();
