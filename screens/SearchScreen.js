@@ -47,6 +47,8 @@ export default function SearchScreen({ navigation }) {
   }, [navigation, answered]);
   const showVolumes = useCallback(() => navigation.navigate('Volumes'), [navigation]);
 
+  const submit = useCallback(() => rememberSearch(text), [text]);
+
   function renderBody() {
     if (query === '') return <RecentSearches onChoose={setText} />;
     if (error) return <Pending error={error} retry={retry} />;
@@ -68,7 +70,7 @@ export default function SearchScreen({ navigation }) {
         placeholder={strings.search.placeholder}
         value={text}
         onChangeText={setText}
-        onSubmitEditing={() => rememberSearch(text)}
+        onSubmitEditing={submit}
       />
       {renderBody()}
     </View>

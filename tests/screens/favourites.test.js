@@ -3,10 +3,12 @@ import { isStarterContent } from '../../state/downloads.js';
 import { services } from '../../state/services.js';
 import { openTab, pressLabel, pressText, shows } from './user.js';
 
+const MISPRINT_OF_SARIRA = 116106924651684;
+
 test('a favourite whose headword an update dropped says so, or opens its successor', async () => {
   await openTab('More');
   await services.favourites.add({ id: 1, key: 'piRda' });
-  await services.favourites.add({ id: 2, key: 'Darma' });
+  await services.favourites.add({ id: MISPRINT_OF_SARIRA, key: 'sarIra' });
   await pressText('Favourites');
   await shows(isStarterContent ? /Not part of the starter content/ : /No longer a headword/);
   await pressLabel('Remove piṇda from favourites');
