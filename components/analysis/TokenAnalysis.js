@@ -9,7 +9,7 @@ import Card from '../common/Card.js';
 import Tile from '../common/Tile.js';
 import SegmentCard from './SegmentCard.js';
 
-const SEGMENTS_AT_ONCE = 4;
+const SEGMENTS_AT_ONCE = 3;
 
 /** One token of an analysis: its splits as tiles to choose from, and the chosen one's words. */
 export default function TokenAnalysis({ token, onOpenEntry, hasEntryButtons }) {
