@@ -11,6 +11,8 @@ import { CHROMIUM } from './chromium.js';
 
 const PHONE = { width: 390, height: 844 };
 const PATIENCE_MS = 60_000;
+// Like any static host, it answers 304 for an unchanged file, so the browser keeps its compiled code.
+const STATIC_HOST = { public: WEB_EXPORT_DIR, etag: true };
 
 /**
  * A device with a fresh install. `launch` starts the browser and `quit` ends it; what the app
@@ -24,7 +26,7 @@ export async function createDevice({
   ...options
 } = {}) {
   const server = createServer((request, response) => {
-    if (!intercept?.(request, response)) serveStatic(request, response, { public: WEB_EXPORT_DIR });
+    if (!intercept?.(request, response)) serveStatic(request, response, STATIC_HOST);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const profile = mkdtempSync(path.join(os.tmpdir(), 'sanskrit-reader-'));
