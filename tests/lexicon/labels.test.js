@@ -91,6 +91,16 @@ describe('labels and counts', NEEDS_SOURCES, () => {
     });
   }
 
+  test('a noun after sa-, su- or a- ends a compound, and takes no gender from it', async () => {
+    assert.deepEqual((await wordOf('āyudha', 'n')).genders, ['n']);
+    assert.deepEqual((await wordOf('utkaṇṭhā', 'f')).genders, ['f']);
+  });
+
+  test('a noun that is a pointer here and a word in another dictionary is no adjective', async () => {
+    assert.equal(labelOf((await wordsSpelt('kalkin'))[0]), 'm');
+    assert.equal(labelOf((await wordsSpelt('naipuṇa'))[0]), 'n');
+  });
+
   test('a variant spelling of a long noun is counted under the dictionary’s', async () => {
     assert.ok((await wordOf('yajñāyajñiya', 'n')).count > 100);
   });

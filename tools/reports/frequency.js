@@ -4,7 +4,12 @@ import { BASE_DICTIONARY } from '../../services/dictionaries.js';
 import { stageResult } from '../content/buildContent.js';
 import { chapterFiles, readChapter } from '../content/corpus/conllu.js';
 import { isTuningChapter } from '../content/corpus/heldOut.js';
-import { commonestFirst, corpusLemmas, genderOfType } from '../content/lexicon/lemmas.js';
+import {
+  commonestFirst,
+  continuesCompound,
+  corpusLemmas,
+  genderOfType,
+} from '../content/lexicon/lemmas.js';
 import { readStemLists } from '../content/lexicon/stemLists.js';
 import { sourceFolder } from '../content/pipeline/sources.js';
 
@@ -24,8 +29,10 @@ function* nounsOutsideCompounds() {
     const { id, sentences } = readChapter(file);
     if (!isTuningChapter(id)) continue;
     for (const { words } of sentences) {
-      const isFree = (word, index) => !words[index - 1]?.features.includes('Case=Cpd');
-      yield* words.filter(
+      const keyed = words.map((word) => ({ ...word, lemma: iastToKey(word.lemma) }));
+      const isFree = ({ startsToken }, index) =>
+        index === 0 || !continuesCompound(keyed[index - 1], startsToken);
+      yield* keyed.filter(
         (word, index) => word.upos === 'NOUN' && genderOfType(word) && isFree(word, index),
       );
     }
@@ -44,7 +51,7 @@ function genderFigures() {
     const lemma = lemmas.get(word.lemmaId);
     // A lemma's feminines may count under a stem of their own: kadalī for kadala.
     const type = typeOf.get(`${word.lemmaId} ${gender}`) ?? lemma?.types[0];
-    const key = byId.get(lemmaHeadwordOfType[type])?.key ?? iastToKey(word.lemma);
+    const key = byId.get(lemmaHeadwordOfType[type])?.key ?? word.lemma;
     const words = byKey.get(key) ?? [];
     const uses = commonestFirst(lemma?.genders ?? []).reduce((sum, [, count]) => sum + count, 0);
     figures.all++;

@@ -35,6 +35,6 @@ export function settleGenders(word, homonyms, records, { listedGenders, witnesse
   // Many forms are alike in two genders, so the corpus cannot outvote the dictionary's "rarely".
   const rare = textOf(word.senses[0], records).match(RARELY)?.[1];
   word.usualGender = commonestFirst(counts).find(
-    ([gender]) => word.genders.includes(gender) && gender !== rare,
+    ([gender]) => word.genders.includes(gender) && gender !== rare && canHave(word.key, gender),
   )?.[0];
 }

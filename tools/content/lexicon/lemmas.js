@@ -11,12 +11,20 @@ export const addCount = (counts, name, count) => counts.set(name, (counts.get(na
 
 export const commonestFirst = (counts) => [...counts].sort((a, b) => b[1] - a[1]);
 
+// First members that the corpus tags as indeclinables, and not as members: sa-putrā, su-tejāḥ.
+const UNTAGGED_MEMBERS = new Set(['a', 'an', 'ati', 'dus', 'go', 'nAnA', 'nis', 'sa', 'su']);
+
+/** Whether the word after `previous` (a corpus word with its lemma as a key) is in its compound. */
+export const continuesCompound = (previous, startsToken) =>
+  previous.features.includes('Case=Cpd') ||
+  (!startsToken && UNTAGGED_MEMBERS.has(previous.lemma) && posOf(previous) === 'indecl');
+
 // At the end of a compound a noun takes the gender of what the compound describes.
-export function countsOutsideCompounds({ types, words }) {
-  const isMember = types.map(({ features }) => features.includes('Case=Cpd'));
+export function countsOutsideCompounds({ types, words, startsToken }) {
   const counts = new Int32Array(types.length);
   for (let index = 0; index < words.length; index++) {
-    if (index === 0 || !isMember[words[index - 1]]) counts[words[index]]++;
+    const isFinal = index > 0 && continuesCompound(types[words[index - 1]], startsToken[index]);
+    if (!isFinal) counts[words[index]]++;
   }
   return counts;
 }

@@ -11,9 +11,14 @@ const deservesRow = (word) =>
     word.keepsRow ||
     (word.isRoot && !word.isPointer));
 
-function hostOf(word, rows) {
-  const nominals = rows.filter(({ pos }) => pos !== 'verb');
-  const host = rows.find(({ pos }) => pos === word.pos) ?? nominals[0];
+// "kalkin m. = kalki" is no sense of the adjective, if texts use it and another dictionary has it.
+const isVouchedNoun = ({ key, pos, genders, count, isPointer }, witnesses) =>
+  isPointer && pos === 'noun' && count > 0 && witnesses(key).includes(genders[0]);
+
+function hostOf(word, rows, witnesses) {
+  const alike = rows.find(({ pos }) => pos === word.pos);
+  if (alike || isVouchedNoun(word, witnesses)) return alike;
+  const host = rows.find(({ pos }) => pos !== 'verb');
   // A noun with a meaning of its own would be lost in a verb's article.
   return host ?? (word.isPointer || !word.pos ? rows[0] : undefined);
 }
@@ -30,12 +35,12 @@ function mergeOtherGender(words) {
 }
 
 /** Takes one key's words, the weightiest first. Returns its rows; the rest get a `host`. */
-export function chooseRows(words) {
+export function chooseRows(words, witnesses) {
   mergeOtherGender(words);
   const rows = words.filter(deservesRow);
   const labelledFirst = words.toSorted((first, second) => !first.pos - !second.pos);
   for (const word of labelledFirst.filter((candidate) => !rows.includes(candidate))) {
-    word.host = hostOf(word, rows);
+    word.host = hostOf(word, rows, witnesses);
     if (word.host)
       word.host.senses.push(...word.senses.map((sense) => ({ ...sense, isGuest: true })));
     else rows.push(word);

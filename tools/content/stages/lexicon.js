@@ -98,7 +98,7 @@ export function run({ source, resultOf }) {
   const { ofType, ofLemma } = joinCorpus(corpus, lemmas, words);
   for (const word of words) labelFromCorpus(word, wordsByKey.get(word.key));
   keepReleasedIds(wordsByKey, readReleasedLabels());
-  const rows = [...wordsByKey.values()].flatMap(chooseRows);
+  const rows = [...wordsByKey.values()].flatMap((homonyms) => chooseRows(homonyms, witnesses));
   for (const word of rows) {
     if (word.isRoot) settleConjugation(word, roots.get(word.key) ?? [], corpus.types);
     if (word.pos === 'noun')
