@@ -1,5 +1,6 @@
 // The form index: from an inflected form to its headword and grammar, whether or not any text has it.
 import { pausaForms, spokenForm } from '../sanskrit/sandhi/pausa.js';
+import { follow, ROOT, summaryAt } from '../sanskrit/splitter/automaton.js';
 import { formsSpelt } from '../sanskrit/splitter/index.js';
 import { soundsOf } from '../sanskrit/splitter/sounds.js';
 import { unpackTag } from '../sanskrit/tags.js';
@@ -45,7 +46,7 @@ export function createForms({ content, headwords }) {
     const ids = [...wanted].flatMap((form) =>
       readings.get(form).map(({ headwordId }) => headwordId),
     );
-    const words = await headwords.byIds([...new Set(ids)].filter(Boolean));
+    const words = await headwords.unglossedByIds([...new Set(ids)].filter(Boolean));
     const hitsOf = (form) =>
       readings.get(form).map(({ headwordId, lemma, tag, count }) => ({
         key: spokenForm(form),
@@ -71,7 +72,14 @@ export function createForms({ content, headwords }) {
     prepare: () => Promise.all([automaton(), stems()]),
 
     /** A Map from each known key to [{ key, headwordId, lemma, features, count }], best first. */
-    lookup: (keys) => lookupSpellings(new Map(keys.map((key) => [key, indexedSpellings(key)]))),
+    async lookup(keys) {
+      // The automaton knows every form, so a typo costs no query.
+      const edges = await automaton();
+      const isForm = (spelling) => summaryAt(edges, follow(edges, ROOT, spelling));
+      return lookupSpellings(
+        new Map(keys.map((key) => [key, indexedSpellings(key).filter(isForm)])),
+      );
+    },
 
     /** The same for words in Latin without diacritics; each hit's `key` is the form it matched. */
     async lookupPlain(words) {

@@ -43,17 +43,24 @@ export function createHeadwords({ content, volumes }) {
     return rows.map((row) => toHeadword(row, glosses.get(row.id)));
   }
 
+  const withoutGlosses = (rows) => rows.map((row) => toHeadword(row));
+
+  async function readByIds(ids, toHeadwords) {
+    const known = await readRows(ids);
+    const gone = [...ids].filter((id) => id && !known.get(id));
+    const successors = gone.length > 0 ? await readSuccessors(gone) : known;
+    const rowOf = (id) => known.get(id) ?? successors.get(id);
+    const found = [...ids].filter(rowOf);
+    const headwords = await toHeadwords(found.map(rowOf));
+    return new Map(found.map((id, index) => [id, headwords[index]]));
+  }
+
   return {
     /** Map of id to headword. The id of a word that is gone gives its successor, or is left out. */
-    async byIds(ids) {
-      const known = await readRows(ids);
-      const gone = [...ids].filter((id) => id && !known.get(id));
-      const successors = gone.length > 0 ? await readSuccessors(gone) : known;
-      const rowOf = (id) => known.get(id) ?? successors.get(id);
-      const found = [...ids].filter(rowOf);
-      const headwords = await withGlosses(found.map(rowOf));
-      return new Map(found.map((id, index) => [id, headwords[index]]));
-    },
+    byIds: (ids) => readByIds(ids, withGlosses),
+
+    /** The same without the volumes' Russian, which saves a query. */
+    unglossedByIds: (ids) => readByIds(ids, withoutGlosses),
 
     /** The words of one spelling, the commonest first. */
     byKey: async (key) => withGlosses(await content.all(BY_KEY, [key])),

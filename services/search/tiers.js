@@ -29,7 +29,7 @@ export function headwordHits(index, readings, { script, wantsRoot }, installed, 
 export async function formHits({ forms, headwords }, readings) {
   const found = await spelledForms(forms, readings);
   if (found.length === 0) return [];
-  const byId = await headwords.byIds(found.map(({ headwordId }) => headwordId));
+  const byId = await headwords.unglossedByIds(found.map(({ headwordId }) => headwordId));
   return found.map(({ headwordId, key, features, isVariant }) => ({
     id: headwordId,
     count: byId.get(headwordId).count,

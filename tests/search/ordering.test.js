@@ -23,10 +23,11 @@ function searchOver(words, { forms = {}, installed = ['mw'], failures = 0 } = {}
       .map(({ id }) => ({ key, headwordId: id, features: {}, count: 1 }));
   const lookup = async (keys) => new Map(keys.map((key) => [key, hitsOf(key)]));
   const headword = (word) => ({ ...word, dictionaries: dictionaryIdsIn(word.dictionaries) });
+  const byIds = async (ids) => new Map(ids.map((id) => [id, headword(list[id - 1])]));
   return createSearch({
     content: { all: async () => (failures-- > 0 ? Promise.reject(new Error('busy')) : rows) },
     volumes: { installedIds: () => installed },
-    headwords: { byIds: async (ids) => new Map(ids.map((id) => [id, headword(list[id - 1])])) },
+    headwords: { byIds, unglossedByIds: byIds },
     forms: { lookup, lookupPlain: lookup },
     analyzer: { canSplit: async () => false },
   });
