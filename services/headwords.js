@@ -5,6 +5,7 @@ const BY_IDS = 'SELECT * FROM headword WHERE id IN (SELECT value FROM json_each(
 const SUCCESSORS = `
   SELECT former_id, headword.* FROM successor JOIN headword ON id = headword_id
   WHERE former_id IN (SELECT value FROM json_each(?))`;
+const FORMER_IDS = 'SELECT former_id FROM successor WHERE headword_id = ?';
 const BY_KEY =
   'SELECT * FROM headword WHERE key = ? ORDER BY count DESC, frequency DESC, dictionaries & 1 DESC';
 
@@ -61,6 +62,9 @@ export function createHeadwords({ content, volumes }) {
 
     /** The same without the volumes' Russian, which saves a query. */
     unglossedByIds: (ids) => readByIds(ids, withoutGlosses),
+
+    /** A word's id, and those of the words that it succeeds. */
+    idsOf: async (id) => [id, ...(await content.all(FORMER_IDS, [id])).map((row) => row.former_id)],
 
     /** The words of one spelling, the commonest first. */
     byKey: async (key) => withGlosses(await content.all(BY_KEY, [key])),

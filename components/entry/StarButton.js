@@ -1,20 +1,25 @@
 import { useCallback } from 'react';
-import { addFavourite, removeFavourite, useFavouritesRevision } from '../../state/favourites.js';
-import { services } from '../../state/services.js';
+import {
+  addFavourite,
+  removeFavourite,
+  starredIds,
+  useFavouritesRevision,
+} from '../../state/favourites.js';
 import { useLoaded } from '../../state/useLoaded.js';
 import { strings } from '../../strings/index.js';
 import { colors } from '../../theme.js';
 import HeaderPill from '../frame/HeaderPill.js';
 
 export default function StarButton({ headword }) {
-  const read = useCallback(() => services.favourites.has(headword.id), [headword.id]);
-  const { data: isStarred } = useLoaded(read, useFavouritesRevision());
+  const read = useCallback(() => starredIds(headword.id), [headword.id]);
+  const { data: ids } = useLoaded(read, useFavouritesRevision());
+  const isStarred = ids?.length > 0;
   return (
     <HeaderPill
       icon={isStarred ? 'star' : 'star-outline'}
       iconColor={isStarred ? colors.middling : colors.white}
       label={isStarred ? strings.entry.unstar : strings.entry.star}
-      onPress={() => (isStarred ? removeFavourite(headword.id) : addFavourite(headword))}
+      onPress={() => (isStarred ? ids.forEach(removeFavourite) : addFavourite(headword))}
     />
   );
 }

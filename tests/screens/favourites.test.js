@@ -16,4 +16,7 @@ test('a favourite whose headword an update dropped says so, or opens its success
   if (isStarterContent) return;
   await fireEvent.press(await screen.findByTestId('headword-row'));
   await shows('Monier-Williams');
+  await pressLabel('Remove from favourites');
+  await screen.findByLabelText('Add to favourites');
+  expect(await services.favourites.list()).toEqual([]);
 });
