@@ -93,6 +93,11 @@ describe('the analyzer on the full content', NEEDS_SOURCES, () => {
     });
   }
 
+  test('a few uses beside one neighbour do not bring a rare reading first', async () => {
+    const { readings } = (await segmentsOf('rāmo vanaṃ gacchati')).at(-1);
+    assert.equal(readings[0].features.person, 3);
+  });
+
   test('a direct hit comes first, and a far commoner split is still offered', async () => {
     const [{ splits }] = await tokensOf('nāsam');
     assert.equal(splits[0].length, 1);

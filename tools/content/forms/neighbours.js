@@ -13,6 +13,9 @@ import {
 import { lemmaPairCode, pairCode } from '../../../services/forms/records.js';
 
 const LEAST_PAIR_COUNT = 2;
+// A few locative absolutes must not turn every "vanaṃ gacchati" into one.
+const LEAST_COUNT_WITH_RARE_READING = 4;
+const RARE_READING_SHARE = 0.05;
 const DISCOUNT = 1.1;
 const LEAST_LEMMA_PAIR_COUNT = 2;
 const LEMMA_DISCOUNT = 0.8;
@@ -86,6 +89,16 @@ export function countLemmaPairs(corpus, attested) {
   });
 }
 
+/** The readings that are a small share of their form's uses as that headword. */
+function rareReadings(readings) {
+  const byForm = Map.groupBy(readings, ({ form, headwordId }) => `${form} ${headwordId}`);
+  const rareIn = (rivals) => {
+    const total = rivals.reduce((sum, { count }) => sum + count, 0);
+    return rivals.filter(({ count }) => count < total * RARE_READING_SHARE);
+  };
+  return new Set(byForm.values().flatMap(rareIn));
+}
+
 /** Gives each reading its `rank`, `backoff` and `pairs`, and returns { classTags, affinities }. */
 export function learnNeighbours(corpus, attested) {
   const { readings, readingOfWord } = attested;
@@ -94,8 +107,11 @@ export function learnNeighbours(corpus, attested) {
   const { size, classOf } = createClassifier(classTags);
   const ratios = classRatios(corpus, readingOfWord, readings.map(classOf), size);
 
+  const rare = rareReadings(readings);
+  const leastCountOf = ({ first, second }) =>
+    rare.has(first) || rare.has(second) ? LEAST_COUNT_WITH_RARE_READING : LEAST_PAIR_COUNT;
   const pairs = countPairs(corpus, attested, (_, next) => next)
-    .filter(({ count }) => count >= LEAST_PAIR_COUNT)
+    .filter((pair) => pair.count >= leastCountOf(pair))
     .toArray();
   const lemmaPairs = countLemmaPairs(corpus, attested)
     .filter(({ first, count }) => first.rank && count >= LEAST_LEMMA_PAIR_COUNT)
