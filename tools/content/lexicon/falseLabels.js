@@ -80,12 +80,19 @@ function completeNoun(adjective, homonyms, odds, context) {
   const noun = homonyms.find(({ pos, genders }) => pos === 'noun' && genders.includes(gender));
   const { count } = context.lemmas.find(({ pos }) => pos === 'noun') ?? {};
   if (!noun || count < USES_TO_COMPLETE) return;
-  const isNoun = (index) => odds[index] >= CERTAIN;
-  const lost = nounSensesOf(adjective, gender, isNoun, context.records).filter(
+  const text = (sense) => textOf(sense, context.records);
+  const earlier = adjective.senses.filter(
     (sense) => !sense.isListed && noun.senses.every((own) => isBefore(sense, own)),
   );
-  // A sense that only names the gender opens with the adjective's meaning, and so must not lead.
-  const leading = lost.filter((sense) => isNoun(adjective.senses.indexOf(sense)));
+  // A name there is a man's, whatever the gender of the common noun.
+  const leading = earlier.filter(
+    (sense) =>
+      odds[adjective.senses.indexOf(sense)] >= CERTAIN &&
+      (gender === 'm' || !text(sense).startsWith('N. of')),
+  );
+  // "Practising austerities, (m.) an ascetic" opens with the adjective, and so must not lead.
+  const inPassing = new RegExp(String.raw`(?:\( ?|\bor )${gender}\.(?! ⟦)`);
+  const lost = earlier.filter((sense) => inPassing.test(text(sense)));
   noun.senses = unique([...leading, ...noun.senses, ...lost]);
 }
 
