@@ -21,10 +21,12 @@ export const continuesCompound = (previous, startsToken) =>
 
 // At the end of a compound a noun takes the gender of what the compound describes.
 export function countsOutsideCompounds({ types, words, startsToken }) {
+  const acrossSpace = types.map((type) => continuesCompound(type, true));
+  const withinToken = types.map((type) => continuesCompound(type, false));
   const counts = new Int32Array(types.length);
   for (let index = 0; index < words.length; index++) {
-    const isFinal = index > 0 && continuesCompound(types[words[index - 1]], startsToken[index]);
-    if (!isFinal) counts[words[index]]++;
+    const isMember = startsToken[index] ? acrossSpace : withinToken;
+    if (index === 0 || !isMember[words[index - 1]]) counts[words[index]]++;
   }
   return counts;
 }
