@@ -35,8 +35,8 @@ test('a stray line or an incomplete block is refused by name', () => {
   assert.throws(() => parseVocabulary('# ca | indecl | - | 99\nen: and', '01.txt'), /"ca .* lacks/);
 });
 
-test('the vocabulary has at least 3,000 blocks', () => {
-  assert.ok(blocks.length >= 3000);
+test('the vocabulary has its 3,002 blocks', () => {
+  assert.equal(blocks.length, 3002);
 });
 
 test('no headword comes twice', () => {
